@@ -1,0 +1,68 @@
+import { z } from 'zod';
+
+import { createFieldRejection } from '../errors';
+import { findById } from '../familyData';
+import { idSchema } from '../fields';
+import { ALL_AGES } from '../ideas';
+import { ideaFields } from '../inputs';
+import type { Idea } from '../records';
+import { defineOperation, type Effect } from './definition';
+import { createIdentity, getCreationScope, requireRecord } from './guards';
+import { setMembership } from './sets';
+
+function saveIdea(idea: Idea): Effect {
+  if (idea.maxAge < idea.minAge) {
+    throw createFieldRejection('maxAge', 'The oldest age can’t be below the youngest.');
+  }
+  return { records: { ideas: [idea] } };
+}
+
+export const createIdea = defineOperation({
+  method: 'PUT',
+  path: '/ideas/:id',
+  label: 'A new idea',
+  schema: z.object({
+    id: idSchema,
+    title: ideaFields.title,
+    category: ideaFields.category.default('silly'),
+    minAge: ideaFields.minAge.default(ALL_AGES.minAge),
+    maxAge: ideaFields.maxAge.default(ALL_AGES.maxAge),
+    props: ideaFields.props.default([]),
+    steps: ideaFields.steps.default([]),
+    elfNote: ideaFields.elfNote.default(''),
+    mess: ideaFields.mess.default('low'),
+    minutes: ideaFields.minutes.default(5),
+  }),
+  getScope: ({ id }) => getCreationScope('ideas', id),
+  apply(input, context) {
+    const identity =
+      findById(context.data.ideas, input.id) ?? createIdentity(context, 'ideas', input.id);
+    return saveIdea({ ...identity, ...input });
+  },
+});
+
+export const updateIdea = defineOperation({
+  method: 'PATCH',
+  path: '/ideas/:id',
+  label: 'A change to an idea',
+  schema: z.object(ideaFields).partial().extend({ id: idSchema }),
+  getScope: ({ id }) => ({ ids: { ideas: [id] } }),
+  apply: (input, { data }) => saveIdea({ ...requireRecord(data, 'ideas', input.id), ...input }),
+});
+
+export const deleteIdea = defineOperation({
+  method: 'DELETE',
+  path: '/ideas/:id',
+  label: 'Deleting an idea',
+  schema: z.object({ id: idSchema }),
+  getScope: ({ id }) => ({ ids: { ideas: [id] } }),
+  apply({ id }, { data }) {
+    if (!findById(data.ideas, id)) return {};
+    const family = {
+      ...data.family,
+      favoriteIdeaIds: setMembership(data.family.favoriteIdeaIds, id, false),
+      excludedIdeaIds: setMembership(data.family.excludedIdeaIds, id, false),
+    };
+    return { records: { family }, deleted: [{ kind: 'ideas', id }] };
+  },
+});

@@ -1,0 +1,36 @@
+import { addDays, countDaysBetween, getYear, type CalendarDate } from './dates';
+import { MAX_COUNT } from './limits';
+
+/** Both dates are inclusive. A Family is its own current Season. */
+export type Season = { seasonStart: CalendarDate; seasonEnd: CalendarDate };
+
+/** December 1–24 of this year until the 24th, and of next year from the 25th. */
+export function getDefaultSeason(today: CalendarDate): Season {
+  const thisYear = getYear(today);
+  const year = today > `${thisYear}-12-24` ? thisYear + 1 : thisYear;
+  return { seasonStart: `${year}-12-01`, seasonEnd: `${year}-12-24` };
+}
+
+export function countSeasonDays({ seasonStart, seasonEnd }: Season): number {
+  return countDaysBetween(seasonStart, seasonEnd) + 1;
+}
+
+export function listSeasonDates(season: Season): CalendarDate[] {
+  return Array.from({ length: countSeasonDays(season) }, (_, index) =>
+    addDays(season.seasonStart, index),
+  );
+}
+
+export function isInSeason(date: CalendarDate, { seasonStart, seasonEnd }: Season): boolean {
+  return date >= seasonStart && date <= seasonEnd;
+}
+
+/** Returns the message to show beside the end date, or null if the season is valid. */
+export function findSeasonError(season: Season): string | null {
+  const dayCount = countSeasonDays(season);
+  if (dayCount < 1) return 'The last day can’t be before the first day.';
+  if (dayCount > MAX_COUNT.seasonDays) {
+    return `A season can be up to ${MAX_COUNT.seasonDays} days long. This one is ${dayCount}.`;
+  }
+  return null;
+}
