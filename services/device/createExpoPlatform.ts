@@ -1,0 +1,43 @@
+import Constants from 'expo-constants';
+
+import { createBackgroundRefresh } from './backgroundRefresh';
+import { createCrashReporter } from './crashReporter';
+import { createFileStore } from './fileStore';
+import { createImageEncoder } from './imageEncoder';
+import { createLocationProvider } from './locationProvider';
+import { createNotifications } from './notifications';
+import { createPhotoPicker } from './photoPicker';
+import type { DevicePlatform } from './platform';
+import { createPrinter } from './printer';
+import { createSharing } from './sharing';
+import { createSystemSettings } from './systemSettings';
+import { createTokenStore } from './tokenStore';
+
+function readApiUrl(): string {
+  const apiUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
+  if (typeof apiUrl !== 'string') throw new Error('The app config has no extra.apiUrl.');
+  return apiUrl;
+}
+
+/**
+ * The iOS and Android platform. Metro's inlineRequires loads each Expo package on first use,
+ * so those for photos, location, printing and sharing stay out of start-up.
+ */
+export function createExpoPlatform(): DevicePlatform {
+  const crashReporter = createCrashReporter();
+
+  return {
+    apiUrl: readApiUrl(),
+    tokenStore: createTokenStore(),
+    files: createFileStore(),
+    photoPicker: createPhotoPicker(),
+    imageEncoder: createImageEncoder(),
+    location: createLocationProvider(),
+    printer: createPrinter(),
+    sharing: createSharing(),
+    notifications: createNotifications(),
+    systemSettings: createSystemSettings(),
+    backgroundRefresh: createBackgroundRefresh(crashReporter),
+    crashReporter,
+  };
+}
