@@ -1,0 +1,30 @@
+import { toast } from 'sonner-native';
+
+import { ToastCard } from './overlay/ToastCard';
+import { activateToastHost } from './overlay/ToastHost';
+import type { Severity } from './severity';
+
+type ToastOptions = {
+  message: string;
+  tone?: Severity;
+  action?: { label: string; onPress: () => void };
+};
+
+const DURATION_MS = 4000;
+const DURATION_WITH_ACTION_MS = 8000;
+
+export function showToast({ message, tone, action }: ToastOptions): void {
+  const dismissingAction = action && {
+    label: action.label,
+    onPress() {
+      toast.dismiss(toastId);
+      action.onPress();
+    },
+  };
+
+  activateToastHost();
+  const toastId = toast.custom(
+    <ToastCard message={message} tone={tone} action={dismissingAction} />,
+    { duration: action ? DURATION_WITH_ACTION_MS : DURATION_MS },
+  );
+}
