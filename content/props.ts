@@ -1,11 +1,12 @@
 import type { Allergen } from '@/domain/enums';
+import { normalizeForSearch } from '@/domain/text';
 
 import type { Hazard } from './hazards';
 
 export type Prop = {
   /** Plans store this text, so a renamed prop is no longer found for plans that already exist. */
   name: string;
-  /** Adds no hazard or allergen beyond those of the prop that it replaces. */
+  /** Must be safe for every household that the prop itself is safe for. */
   substitute: string;
   /** Whether most homes already have it. */
   isCommon: boolean;
@@ -372,3 +373,12 @@ const PROP_DEFINITIONS = {
 export type PropId = keyof typeof PROP_DEFINITIONS;
 
 export const PROPS: Record<PropId, Prop> = PROP_DEFINITIONS;
+
+const PROPS_BY_NAME = new Map(
+  Object.values(PROPS).map((prop) => [normalizeForSearch(prop.name), prop]),
+);
+
+/** Looks up a catalog prop by `name`, ignoring case, accents and extra whitespace. */
+export function findPropByName(name: string): Prop | undefined {
+  return PROPS_BY_NAME.get(normalizeForSearch(name));
+}
