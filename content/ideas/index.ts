@@ -1,8 +1,12 @@
 import type { IdeaCategory } from '@/domain/enums';
 
+import { ADVENTURE_SCENES } from './adventure';
 import { buildIdea, type BuiltInIdea, type Scene } from './buildIdea';
+import { CRAFT_SCENES } from './craft';
+import { FOOD_SCENES } from './food';
 import { KIND_SCENES } from './kind';
 import { MESSY_FREE_SCENES } from './messyFree';
+import { OCCASION_IDEAS } from './occasions';
 import { SILLY_SCENES } from './silly';
 
 export { findPropByName } from '../props';
@@ -17,4 +21,8 @@ export const BUILT_IN_IDEAS: BuiltInIdea[] = [
   ...buildCategory('silly', SILLY_SCENES),
   ...buildCategory('kind', KIND_SCENES),
   ...buildCategory('messy-free', MESSY_FREE_SCENES),
+  ...buildCategory('craft', CRAFT_SCENES),
+  ...buildCategory('food', FOOD_SCENES),
+  ...buildCategory('adventure', ADVENTURE_SCENES),
+  ...OCCASION_IDEAS.map(buildIdea),
 ];
