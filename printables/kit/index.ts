@@ -24,6 +24,7 @@ export {
   type Part,
 } from './marks';
 export {
+  createArch,
   createBox,
   createHeart,
   createOval,
@@ -50,3 +51,4 @@ export {
 } from './transform';
 export { drawTrimmedLine } from './trimming';
 export { createTube, drawStripes, type Tube } from './tube';
+export { createStickerSvg } from './sticker';

@@ -93,6 +93,24 @@ export function createOval(x: number, y: number, radiusX: number, radiusY = radi
   };
 }
 
+/** A doorway with a semicircular top. `x`, `y` is the middle of its base. */
+export function createArch(x: number, y: number, width: number, height: number): Curve {
+  const [left, right, top] = [x - width / 2, x + width / 2, y - height];
+  const springY = top + width / 2;
+  return {
+    segments: [
+      createRoundCorner([left, springY], [left, top], [x, top]),
+      createRoundCorner([x, top], [right, top], [right, springY]),
+      ...createPolyline([
+        [right, springY],
+        [right, y],
+        [left, y],
+        [left, springY],
+      ]).segments,
+    ],
+  };
+}
+
 export function createStar(x: number, y: number, radius: number, pointCount = 5): Curve {
   const innerRatio = pointCount < 5 ? 0.38 : 0.55;
   const vertices = mapRange(pointCount * 2, (index): Point => {

@@ -47,15 +47,23 @@ const FEATURES: Record<
   puzzled: ['open', 'open', 'wavy'],
 };
 
+export function drawEyes(expression: Expression): Part {
+  const [leftEye, rightEye] = FEATURES[expression];
+  return [transformPart(EYES[leftEye](), { x: -16 }), transformPart(EYES[rightEye](), { x: 16 })];
+}
+
+export function drawMouth(expression: Expression): Part {
+  const [, , mouth] = FEATURES[expression];
+  return MOUTHS[mouth]();
+}
+
+export function drawCheeks(x: number, y: number): Part {
+  return mirrorPart(drawAccent(createOval(x, y, 5.2, 4.1), 'cheek'));
+}
+
 /** Eyes, cheeks and mouth without a nose, spanning x ±30 and y -2 to 29. */
 export function drawFace(expression: Expression): Part {
-  const [leftEye, rightEye, mouth] = FEATURES[expression];
-  return [
-    mirrorPart(drawAccent(createOval(24.5, 17.5, 5.2, 4.1), 'cheek')),
-    transformPart(EYES[leftEye](), { x: -16 }),
-    transformPart(EYES[rightEye](), { x: 16 }),
-    MOUTHS[mouth](),
-  ];
+  return [drawCheeks(24.5, 17.5), drawEyes(expression), drawMouth(expression)];
 }
 
 /** Two dots and a smile for small things, spanning x ±9 and y -3 to 8. */

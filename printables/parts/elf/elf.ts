@@ -52,6 +52,8 @@ export const ELF_POSES = {
     rightLeg: '19,-34 30,-24',
     headTilt: -6,
   },
+  /** The hands end behind `heldPart`, which should include `drawCarryingMittens`. */
+  carry: { leftArm: '-37,-66 -26,-55', rightArm: '37,-66 26,-55', headTilt: 6 },
   /** On an edge at y -39, with the legs dangling in front of it. */
   sit: {
     leftLeg: '-17,-36 -19,-24',

@@ -1,4 +1,4 @@
 export { drawElf, ELF_POSES, type ElfOptions, type ElfPose } from './elf';
 export { drawElfHat } from './hat';
 export { drawElfHead, type ElfHeadOptions } from './head';
-export { drawElfMitten, drawElfShoe } from './limbs';
+export { drawCarryingMittens, drawElfMitten, drawElfShoe } from './limbs';

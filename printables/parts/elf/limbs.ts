@@ -6,6 +6,7 @@ import {
   drawShape,
   drawStripes,
   type Knots,
+  mirrorPart,
   parseKnots,
   type Part,
   transformPart,
@@ -27,6 +28,13 @@ export function drawElfMitten(): Part {
     ),
     drawShape(createBox(-8.5, -2, 17, 7.5, 3.5), 'cream'),
   ];
+}
+
+/** Grips both sides of a part that spans x ±33 around y -52. Use it with the `carry` pose. */
+export function drawCarryingMittens(): Part {
+  return mirrorPart(
+    transformPart(drawElfMitten(), { x: 39, y: -57, rotation: -135, isFlipped: true }),
+  );
 }
 
 /** The ankle is at the origin, the sole at y 14, and the toe points right. */

@@ -1,0 +1,152 @@
+import {
+  createArc,
+  createBlob,
+  createOval,
+  createPolygon,
+  createPolyline,
+  createScallops,
+  type Curve,
+  drawDetail,
+  drawLine,
+  drawShape,
+  drawTrimmedLine,
+  joinCurves,
+  mapPart,
+  PAGE_CANVAS,
+  type Part,
+  transformCurve,
+  transformPart,
+} from '@/printables/kit';
+import type { PartContext } from '@/printables/parts/context';
+
+// A backdrop is drawn in page millimeters. It overshoots the page, and the frame crops it.
+
+type DrawBackdrop = (horizonY: number, context: PartContext) => Part;
+
+const CENTER_X = PAGE_CANVAS.width / 2;
+const LEFT = -5;
+const RIGHT = PAGE_CANVAS.width + 5;
+const BOTTOM = PAGE_CANVAS.height + 5;
+const TABLE_EDGE_Y = 245;
+
+function drawHorizontalLine(y: number): Part {
+  return drawLine([
+    [LEFT, y],
+    [RIGHT, y],
+  ]);
+}
+
+/** Fills the page below `ridge`, which runs left to right with its y relative to `y`. */
+function drawGround(ridge: Curve, y: number): Part {
+  return drawShape(
+    joinCurves(
+      transformCurve(ridge, { y }),
+      createPolyline([
+        [RIGHT, BOTTOM],
+        [LEFT, BOTTOM],
+      ]),
+    ),
+  );
+}
+
+function drawFloor(horizonY: number): Part {
+  return drawGround(
+    createPolyline([
+      [LEFT, 0],
+      [RIGHT, 0],
+    ]),
+    horizonY,
+  );
+}
+
+function drawRoom(horizonY: number, { detailLevel }: PartContext): Part {
+  const drawPlankEdge = (index: number) =>
+    drawLine([
+      [CENTER_X + index * 34, horizonY],
+      [CENTER_X + index * 54, BOTTOM],
+    ]);
+  return [
+    detailLevel > 0 && drawHorizontalLine(horizonY - 9),
+    drawFloor(horizonY),
+    detailLevel > 1 && [-2, -1, 0, 1, 2].map(drawPlankEdge),
+  ];
+}
+
+function drawTable(horizonY: number): Part {
+  return [
+    drawFloor(horizonY),
+    drawFloor(TABLE_EDGE_Y),
+    drawLine(
+      createScallops(
+        [
+          [PAGE_CANVAS.width, TABLE_EDGE_Y],
+          [0, TABLE_EDGE_Y],
+        ],
+        9,
+        0.5,
+      ),
+    ),
+  ];
+}
+
+function drawFarHill(horizonY: number): Part {
+  return drawGround(createArc('-5,4 45,-5 110,2 160,-4 195,-1'), horizonY);
+}
+
+function drawHills(horizonY: number): Part {
+  const depth = PAGE_CANVAS.height - horizonY;
+  return [
+    drawFarHill(horizonY),
+    depth > 100 && drawGround(createArc('-5,-3 50,-6 125,6 195,-4'), horizonY + depth / 2),
+  ];
+}
+
+function drawMountain(x: number, y: number, scale: number): Part {
+  const peak = createPolygon('-62,10 0,-62 62,10', 9);
+  const snowLine = createScallops('30,-35 -30,-35', 4, 0.35);
+  return transformPart([drawShape(peak), drawTrimmedLine(peak, snowLine)], { x, y, scale });
+}
+
+function drawMountains(horizonY: number): Part {
+  return [
+    drawMountain(96, horizonY, 0.78),
+    drawMountain(30, horizonY, 0.95),
+    drawMountain(160, horizonY, 0.9),
+    drawHills(horizonY),
+  ];
+}
+
+function drawPond(horizonY: number): Part {
+  return [
+    drawFarHill(horizonY),
+    drawShape(createScallops(createOval(74, 229, 76, 26), 15, 0.22)),
+    drawDetail(createOval(74, 229, 68, 20)),
+    ['108,228 116,220', '114,231 126,219'].map((knots) => drawLine(knots)),
+  ];
+}
+
+function drawLane(horizonY: number): Part {
+  const depth = BOTTOM - horizonY;
+  const lane = createBlob('102,0! 112,0! 136,0.3 128,0.62 150,1! 38,1! 62,0.62 108,0.32');
+  return [
+    drawFarHill(horizonY),
+    mapPart(drawDetail(lane), ([x, y]) => [x, horizonY + 2 + y * depth]),
+  ];
+}
+
+function drawFrostedHills(horizonY: number): Part {
+  const frostingEdge = createScallops('195,10 160,7 110,13 45,6 -5,15', 9, 0.4);
+  return [drawHills(horizonY), drawLine(transformCurve(frostingEdge, { y: horizonY }))];
+}
+
+export const BACKDROPS = {
+  room: drawRoom,
+  table: drawTable,
+  hills: drawHills,
+  mountains: drawMountains,
+  pond: drawPond,
+  lane: drawLane,
+  frostedHills: drawFrostedHills,
+} satisfies Record<string, DrawBackdrop>;
+
+export type BackdropName = keyof typeof BACKDROPS;

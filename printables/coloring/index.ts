@@ -1,0 +1,2 @@
+export { generateColoringPage } from './generateColoringPage';
+export { drawThemeTile } from './themeTile';
