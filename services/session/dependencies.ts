@@ -1,0 +1,14 @@
+import type { Backend } from '../backend/backend';
+import type { CrashReporter, TokenStore } from '../device/platform';
+import type { KeyValueStorage } from '../storage/keyValueStorage';
+
+export type SessionDependencies = {
+  backend: Backend;
+  storage: KeyValueStorage;
+  tokenStore: TokenStore;
+  crashReporter: CrashReporter;
+  createId(): string;
+  getNow(): Date;
+  /** Deletes what the user has on the device outside `storage`, when they sign out. */
+  deleteUserFiles(userId: string): Promise<void>;
+};

@@ -1,0 +1,43 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { FamilyData } from '@/domain/familyData';
+import type { User } from '@/domain/records';
+
+import type { Failure } from '../result';
+import type { AlertEntry, PendingEntry } from '../sync/outbox';
+import type { RemoteActivity } from '../sync/remoteActivity';
+
+export type SessionState = {
+  /** `expired` is signed out by a 401, with the user's data and outbox still on the device. */
+  status: 'loading' | 'storageError' | 'signedOut' | 'expired' | 'signedIn';
+  user: User | null;
+  /** What screens show: `confirmedData` with `outbox` applied. Null until the first pull. */
+  data: FamilyData | null;
+  confirmedData: FamilyData | null;
+  outbox: PendingEntry[];
+  alerts: AlertEntry[];
+  /** Why the last sync failed, or null if it succeeded. */
+  syncFailure: Failure | null;
+  /** Replaced by a new object each time a sync brings another member's changes. */
+  remoteActivity: RemoteActivity | null;
+  /** True if the user has created or joined their family since launch. */
+  isNewMember: boolean;
+};
+
+export type SessionStore = StoreApi<SessionState>;
+
+export const SIGNED_OUT_STATE: SessionState = {
+  status: 'signedOut',
+  user: null,
+  data: null,
+  confirmedData: null,
+  outbox: [],
+  alerts: [],
+  syncFailure: null,
+  remoteActivity: null,
+  isNewMember: false,
+};
+
+export function createSessionStore(): SessionStore {
+  return createStore<SessionState>(() => ({ ...SIGNED_OUT_STATE, status: 'loading' }));
+}
