@@ -1,0 +1,3 @@
+import type { StackRoute } from '../navigation/stackRoute';
+
+export const ALBUM_ROUTES: StackRoute[] = [];

@@ -1,0 +1,43 @@
+import { useSessionState } from '@/hooks/useSessionState';
+import type { SessionState } from '@/services/session/sessionStore';
+
+import { SIGNED_OUT_ROUTES } from '../account/routes';
+import { FAMILY_SETUP_ROUTES } from '../family/routes';
+import { FirstSyncScreen } from '../startup/FirstSyncScreen';
+import { StorageErrorScreen } from '../startup/StorageErrorScreen';
+import { MEMBER_ROUTES } from './memberRoutes';
+import { StackNavigator } from './StackNavigator';
+
+function selectFlow({ status, user, data }: SessionState) {
+  if (status === 'loading' || status === 'storageError') return status;
+  if (!user) return 'signedOut';
+  if (!user.familyId) return 'familySetup';
+  return data ? 'member' : 'firstSync';
+}
+
+/** Each flow has its own `key`, so that none of its screens or sheets outlives its data. */
+export function RootNavigator() {
+  const flow = useSessionState(selectFlow);
+  const isNewMember = useSessionState((state) => state.isNewMember);
+
+  switch (flow) {
+    case 'loading':
+      return null;
+    case 'storageError':
+      return <StorageErrorScreen />;
+    case 'signedOut':
+      return <StackNavigator key={flow} routes={SIGNED_OUT_ROUTES} />;
+    case 'familySetup':
+      return <StackNavigator key={flow} routes={FAMILY_SETUP_ROUTES} />;
+    case 'firstSync':
+      return <FirstSyncScreen />;
+    case 'member':
+      return (
+        <StackNavigator
+          key={flow}
+          routes={MEMBER_ROUTES}
+          initialRouteName={isNewMember ? 'Children' : 'Tabs'}
+        />
+      );
+  }
+}

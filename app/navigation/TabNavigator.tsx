@@ -1,0 +1,33 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { TabDock } from '@/components/TabDock';
+import type { IconName } from '@/components/ui/Icon';
+import type { TabParams } from '@/constants/routes';
+
+import { AlbumScreen } from '../album/AlbumScreen';
+import { IdeasScreen } from '../ideas/IdeasScreen';
+import { MakeScreen } from '../make/MakeScreen';
+import { PlannerScreen } from '../planner/PlannerScreen';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const TAB_ICONS: Record<keyof TabParams, IconName> = {
+  Planner: 'calendar',
+  Ideas: 'compass',
+  Album: 'image',
+  Make: 'scissors',
+};
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabDock {...props} icons={TAB_ICONS} />}
+    >
+      <Tab.Screen name="Planner" getComponent={() => PlannerScreen} />
+      <Tab.Screen name="Ideas" getComponent={() => IdeasScreen} />
+      <Tab.Screen name="Album" getComponent={() => AlbumScreen} />
+      <Tab.Screen name="Make" getComponent={() => MakeScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,3 @@
+import type { StackRoute } from '../navigation/stackRoute';
+
+export const SEASON_ROUTES: StackRoute[] = [];

@@ -1,0 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { IconButton } from './ui/IconButton';
+
+/** The controls at the end of every tab's header. */
+export function TabHeaderActions() {
+  const navigation = useNavigation();
+  return (
+    <IconButton icon="settings" label="Settings" onPress={() => navigation.navigate('Settings')} />
+  );
+}

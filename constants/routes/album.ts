@@ -1,0 +1,1 @@
+export type AlbumRouteParams = { PhotoDetail: { photoId: string } };

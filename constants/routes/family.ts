@@ -1,0 +1,1 @@
+export type FamilyRouteParams = { FamilySetup: undefined; Children: undefined };

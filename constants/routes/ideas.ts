@@ -1,0 +1,1 @@
+export type IdeasRouteParams = { IdeaDetail: { ideaId: string } };

@@ -1,0 +1,1 @@
+export type MakeRouteParams = { SavedItems: undefined };

@@ -1,0 +1,5 @@
+export type SeasonRouteParams = {
+  Rescue: undefined;
+  NoteCards: { date?: string };
+  Keepsake: undefined;
+};

@@ -1,0 +1,62 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { createHttpBackend } from './backend/httpBackend';
+import { createCatalog } from './catalog';
+import type { CoreServices } from './coreServices';
+import type { DevicePlatform } from './device/platform';
+import { createId } from './ids';
+import { createNotificationService } from './notifications/createNotificationService';
+import { createPhotoService } from './photos/createPhotoService';
+import { createPreferences } from './preferences';
+import { createSession } from './session/createSession';
+
+export type Services = ReturnType<typeof createServices>;
+
+export function createServices(platform: DevicePlatform) {
+  const storage = AsyncStorage;
+  const preferences = createPreferences(storage);
+  const catalog = createCatalog(storage);
+  const session = createSession({
+    backend: createHttpBackend(platform.apiUrl),
+    storage,
+    tokenStore: platform.tokenStore,
+    crashReporter: platform.crashReporter,
+    createId,
+    getNow: () => new Date(),
+    async deleteUserFiles(userId: string): Promise<void> {
+      await photos.deleteUserFiles(userId);
+      await preferences.resetPrivacyChoices();
+    },
+  });
+  const core: CoreServices = { platform, storage, session, preferences, catalog };
+  const photos = createPhotoService(core);
+  const notifications = createNotificationService(core);
+
+  async function restoreAndStart(): Promise<void> {
+    // The app works with default preferences and the bundled catalog if either can't be read.
+    await Promise.allSettled([
+      preferences.restorePreferences(),
+      catalog.seedCatalog(),
+      session.restoreSession(),
+    ]);
+    photos.startUploads();
+    notifications.startNotifications();
+  }
+
+  let startup: Promise<void> | undefined;
+
+  /** Idempotent, so that the background task can wait for it. */
+  function startServices(): Promise<void> {
+    startup ??= restoreAndStart();
+    return startup;
+  }
+
+  async function refreshInBackground(): Promise<void> {
+    await startServices();
+    await session.synchronize();
+    await notifications.flushNotifications();
+    await photos.flushUploads();
+  }
+
+  return { ...core, photos, notifications, startServices, refreshInBackground };
+}
