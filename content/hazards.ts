@@ -24,7 +24,7 @@ export const HAZARD_RULES = {
   food: {
     minAge: 0,
     isPetSafe: false,
-    caution: 'Food stays out overnight, so skip this with pets. Serve a fresh portion to eat.',
+    caution: 'Skip food scenes if you have pets. Throw away any open food that sat out overnight.',
   },
   tinsel: {
     minAge: 0,

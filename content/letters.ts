@@ -72,7 +72,7 @@ export const LETTERS: Letter[] = [
   {
     id: 'last-goodbye',
     occasion: 'goodbye',
-    title: 'The very last goodbye',
+    title: 'Last goodbye, for kids who know',
     body: joinParagraphs(
       'Dear {children},',
       'Every elf hopes to write this letter one day, even though it makes the ink a bit runny.',

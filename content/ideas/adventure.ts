@@ -267,7 +267,7 @@ export const ADVENTURE_SCENES: Scene[] = [
     mess: 'low',
     minutes: 2,
     steps: [
-      "Hook your elf's arms over the collar or into the hood of a low-hanging coat.",
+      'Tuck your elf into the collar or hood of a spare coat on a low hook.',
       'Turn it to face the coat, as if clinging on.',
     ],
     elfNote:
@@ -363,7 +363,7 @@ export const ADVENTURE_SCENES: Scene[] = [
       'I buried the most precious thing I could think of, {children}. Then I realized it is hard to dig yourself up. Follow the map! Your treasure, {elf}',
     puzzle: {
       kind: 'trail',
-      answer: 'the map leads to the couch, where your elf is under the cushion with the X',
+      answer: 'the map leads to the couch, where your elf is behind the cushion with the X',
     },
   },
   {
@@ -426,7 +426,7 @@ export const ADVENTURE_SCENES: Scene[] = [
     steps: [
       'Walk from the bedroom to the shoes in child-size steps, writing each move on paper: FORWARD 6, TURN LEFT.',
       'Slip in one command that says WIGGLE 3.',
-      'Hide your elf in a boot, and leave the program and the note at the start.',
+      'Hide your elf in a spare boot, and leave the program and the note at the start.',
     ],
     elfNote:
       'BEEP. Good morning, {children}. Robot mode is now ON. Run this program exactly to locate one (1) elf. Robot voice required. End of message. {elf}',

@@ -11,7 +11,7 @@ export const CRAFT_SCENES: Scene[] = [
     steps: [
       'Fold and cut five big paper snowflakes, then tape them to a low window.',
       'Add one plain, uncut square.',
-      'Sit your elf below in a heap of the larger offcuts, and throw away the tiny ones.',
+      'Sit your elf below in a heap of the larger scraps, and throw away the tiny ones.',
     ],
     elfNote:
       'No two snowflakes are alike, {children}. By the last one I was very tired. His name is Squarey. Can you make him a friend? Love, {elf}',
@@ -84,7 +84,7 @@ export const CRAFT_SCENES: Scene[] = [
     steps: [
       'Slit three cupcake liners from edge to center and snip out the middles.',
       "Tape them around your elf's waist as a tutu.",
-      'Lean it against the coffee table with one leg out.',
+      'Lean it against the coffee table on the tips of its toes.',
     ],
     elfNote:
       'I have been rehearsing Swan Cake, {children}. It is like Swan Lake, with more frosting. Will you do the twirls? They make me giggle. Gracefully, {elf}',
@@ -127,7 +127,7 @@ export const CRAFT_SCENES: Scene[] = [
     mess: 'low',
     minutes: 4,
     steps: [
-      "Press foil loosely around your elf's chest and hat to make armor.",
+      "Press foil loosely around your elf's middle and hat to make armor.",
       'Fold another piece into a shield, and lean the wooden spoon alongside as a lance.',
     ],
     elfNote:
@@ -362,7 +362,7 @@ export const CRAFT_SCENES: Scene[] = [
       'Top them with pom-poms and put your elf behind the counter.',
     ],
     elfNote:
-      'Ice cream that never melts, {children}! Today we have Fuzzy Berry, Mint Lint and Sweater Swirl. Pretend licks only! What can I get you? {elf}',
+      'At last, ice cream for stuffed animals, {children}! Today we have Fuzzy Berry, Mint Lint and Sweater Swirl. Sorry, no humans. Who will you bring for a scoop? {elf}',
   },
   {
     id: 'shredded-message',
@@ -443,7 +443,7 @@ export const CRAFT_SCENES: Scene[] = [
     id: 'impossible-ring',
     title: 'The impossible ring',
     locationId: 'kitchen-table',
-    propIds: ['wrapping-paper', 'tape', 'marker'],
+    propIds: ['wrapping-paper', 'tape', 'marker', 'scissors'],
     minAge: 8,
     mess: 'low',
     minutes: 5,
@@ -455,7 +455,8 @@ export const CRAFT_SCENES: Scene[] = [
       'If you cut this ring along the line, {children}, how many rings will you get? Guess first, then try it with a grown-up. I had to lie down afterward. {elf}',
     puzzle: {
       kind: 'riddle',
-      answer: 'just one, twice as long. Bring out the scissors together in the morning',
+      answer:
+        'just one, twice as long. Cut it together in the morning, and keep the scissors put away until then',
     },
   },
   {
@@ -487,6 +488,6 @@ export const CRAFT_SCENES: Scene[] = [
       'Sit your elf on the floor far below.',
     ],
     elfNote:
-      'I hung up my wash, {children}, and THEN remembered that you would see my polka-dot underpants. Please admire only the hats. Pinkly, {elf}',
+      'I hung up my laundry, {children}, and THEN remembered that you would see my polka-dot underpants. Please admire only the hats. Pinkly, {elf}',
   },
 ];

@@ -48,7 +48,7 @@ export const FOOD_SCENES: Scene[] = [
     mess: 'medium',
     minutes: 3,
     steps: [
-      'Sit your elf in the dry mixing bowl and pour in marshmallows up to its chest.',
+      'Sit your elf in the dry mixing bowl and pour in marshmallows up to its chin.',
       'Fold the washcloth over the rim.',
     ],
     elfNote:
@@ -94,7 +94,7 @@ export const FOOD_SCENES: Scene[] = [
       'Settle it on the couch next to your elf, with the washcloth over both their laps.',
     ],
     elfNote:
-      'This is my new friend Russ, {children}. We have so much in common. We both sit still all day, and we both look great in a jacket. Scooch in! Love, {elf}',
+      'This is my new friend Russ, {children}. We have so much in common. We both sit still all day, and we both keep our eyes peeled. He has eleven. Scooch in! Love, {elf}',
   },
   {
     id: 'egg-comedy-club',
@@ -179,7 +179,7 @@ export const FOOD_SCENES: Scene[] = [
       'Sit your elf at the edge, with a few sprinkles on its feet.',
     ],
     elfNote:
-      'My pen ran out, {children}, so I had to use North Pole ink. It is the only kind where you WANT to make mistakes. Smooth it out and draw something back! {elf}',
+      'My pen ran out, {children}, so I had to write in sprinkles. It used to be a much longer message, but I got hungry. Smooth it out and write back! Love, {elf}',
   },
   {
     id: 'popcorn-avalanche',
@@ -273,7 +273,7 @@ export const FOOD_SCENES: Scene[] = [
     mess: 'low',
     minutes: 5,
     steps: [
-      'Tear a fat worm from colored paper, draw a cross face on it, and tape it to an apple.',
+      'Tear a fat worm from colored paper, draw a grumpy face on it, and tape it to an apple.',
       'Sit your elf opposite, leaning back in surprise.',
     ],
     elfNote:
@@ -432,14 +432,15 @@ export const FOOD_SCENES: Scene[] = [
     title: 'A box with no lid',
     locationId: 'fridge-door',
     propIds: [],
+    minAge: 5,
     mess: 'low',
     minutes: 2,
     steps: [
-      'Sit your elf on the floor next to the fridge, with the note.',
+      'Lay your elf on the floor beside the fridge, worn out from thinking.',
       'If a hint is needed, cluck.',
     ],
     elfNote:
-      "A breakfast riddle, {children}: I am a box with no lid, lock or key, but there is gold inside of me. You'll crack it! Love, {elf}",
+      'I found a treasure box in your fridge, {children}! It has no lid, lock or key, but there is gold inside. I have knocked all night. What is it? I bet you can crack it. {elf}',
     puzzle: { kind: 'riddle', answer: 'an egg' },
   },
   {

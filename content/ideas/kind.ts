@@ -138,7 +138,7 @@ export const KIND_SCENES: Scene[] = [
     minutes: 1,
     steps: [
       'Pull out a chair for each child.',
-      'Lay your elf across one, taking up as much room as it can.',
+      'Lay your elf across a spare one, taking up as much room as it can.',
     ],
     elfNote:
       'I have been warming up the chairs for you since midnight, {children}. I am small, so only one bit is warm. See if you can find it! Love, {elf}',
@@ -151,7 +151,7 @@ export const KIND_SCENES: Scene[] = [
     mess: 'low',
     minutes: 1,
     steps: [
-      'Hang a coat where a child can reach it from the floor.',
+      'Hang a spare coat where a child can reach it from the floor.',
       'Tuck your elf into a pocket, with its head and the note showing.',
     ],
     elfNote:
@@ -465,6 +465,7 @@ export const KIND_SCENES: Scene[] = [
     title: 'The thing you give away',
     locationId: 'bathroom-mirror',
     propIds: [],
+    minAge: 4,
     mess: 'low',
     minutes: 2,
     steps: [

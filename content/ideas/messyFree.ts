@@ -58,18 +58,18 @@ export const MESSY_FREE_SCENES: Scene[] = [
       'I sat still for ONE minute, {children}, and somebody folded me. I have never been so neat. Which drawer do elves go in? Freshly, {elf}',
   },
   {
-    id: 'new-toy-in-town',
-    title: 'New toy in town',
+    id: 'toy-picture-day',
+    title: 'Toy picture day',
     locationId: 'toy-basket',
     propIds: [],
     mess: 'low',
     minutes: 2,
     steps: [
-      'Sit a few large toys in a row, all facing the same way.',
-      'Squeeze your elf into the row, facing the other way.',
+      'Arrange a few large toys in two neat rows, tallest at the back.',
+      'Sit your elf front and center, and turn one toy to face the wrong way.',
     ],
     elfNote:
-      'I have gone undercover as a toy, {children}. I am blending in perfectly. If anyone asks, squeeze my foot and say "squeak" for me. Secretly, {elf}',
+      'It is picture day, {children}! We have been saying "cheese" since midnight, and I just realized that nobody has a camera. Fetch a grown-up and squeeze in! Cheeeese, {elf}',
   },
   {
     id: 'password-please',
@@ -173,15 +173,15 @@ export const MESSY_FREE_SCENES: Scene[] = [
     id: 'suspicious-lump',
     title: 'A suspicious lump',
     locationId: 'couch',
-    propIds: ['blanket'],
+    propIds: ['blanket', 'ball'],
     mess: 'low',
-    minutes: 1,
+    minutes: 2,
     steps: [
-      'Spread the blanket perfectly smooth over the arm of the couch.',
-      'Slide your elf underneath, with only the tip of its hat showing.',
+      'Put the ball on the couch and smooth the blanket over it.',
+      'Drape your elf on its back over the top of the enormous bump.',
     ],
     elfNote:
-      'Please ignore the lump, {children}. All blankets have one. It is not ticklish, so there is no need to check. Yours truly, {elf} (far away)',
+      'I did not sleep a wink, {children}. I am sure there is a pea under this blanket, which means I must be ROYALTY. Would you check? It will be very hard to see. Delicately, {elf}',
   },
   {
     id: 'room-to-grow',
@@ -192,7 +192,7 @@ export const MESSY_FREE_SCENES: Scene[] = [
     minutes: 1,
     steps: [
       'Sit your elf on the floor below the coats.',
-      'Drop the winter hat over it, so that only its feet show.',
+      'Drop a spare winter hat over it, so that only its feet show.',
     ],
     elfNote:
       'I borrowed a hat, {children}, and it fits perfectly! On another subject, who turned off the sun? Love, {elf}',
@@ -300,6 +300,7 @@ export const MESSY_FREE_SCENES: Scene[] = [
     title: 'The wetter it gets',
     locationId: 'towel-bar',
     propIds: [],
+    minAge: 5,
     mess: 'low',
     minutes: 2,
     steps: [
@@ -331,6 +332,7 @@ export const MESSY_FREE_SCENES: Scene[] = [
     title: 'Five things are different',
     locationId: 'coffee-table',
     propIds: [],
+    minAge: 4,
     mess: 'low',
     minutes: 4,
     steps: [
@@ -349,6 +351,7 @@ export const MESSY_FREE_SCENES: Scene[] = [
     title: 'All tongue and no talk',
     locationId: 'shoes',
     propIds: [],
+    minAge: 5,
     mess: 'low',
     minutes: 2,
     steps: [
@@ -435,7 +438,7 @@ export const MESSY_FREE_SCENES: Scene[] = [
     mess: 'low',
     minutes: 2,
     steps: [
-      'Slide your elf into the sleeve of a low-hanging coat, with its hat showing at the cuff.',
+      'Slide your elf into the sleeve of a spare coat on a low hook, with its hat showing at the cuff.',
       'Leave the note at breakfast. The letters are in order, and only the spaces are wrong.',
     ],
     elfNote:

@@ -68,7 +68,7 @@ export const SILLY_SCENES: Scene[] = [
     minutes: 4,
     steps: [
       'Roll your elf in wrapping paper, with its face and feet poking out, and close it with tape.',
-      'Lay it under the tree among a few big, crumpled offcuts.',
+      'Lay it under the tree among a few big, crumpled scraps.',
     ],
     elfNote:
       'I was practicing my wrapping, {children}, and I am better at it than I thought. Also, my nose itches. A little help? From {elf} (inside)',
@@ -96,7 +96,7 @@ export const SILLY_SCENES: Scene[] = [
     mess: 'low',
     minutes: 5,
     steps: [
-      'Tape a big pair of googly eyes to the fridge, and smaller pairs to the cupboards around it.',
+      'Tape a big pair of googly eyes to the fridge, and smaller pairs to the cabinets around it.',
       'Sit your elf on the floor, facing the fridge, in mid-conversation.',
     ],
     elfNote:
@@ -110,7 +110,7 @@ export const SILLY_SCENES: Scene[] = [
     mess: 'medium',
     minutes: 3,
     steps: [
-      "Line up the family's shoes heel to toe along the wall, biggest first.",
+      'Line up shoes heel to toe along the wall, led by one that nobody needs today.',
       'Sit your elf in the front shoe as the driver.',
     ],
     elfNote:
@@ -181,7 +181,7 @@ export const SILLY_SCENES: Scene[] = [
     mess: 'low',
     minutes: 3,
     steps: [
-      'Turn the saucepan upside down and lean the wooden spoon on it.',
+      'Turn the saucepan upside down under the table and lean the wooden spoon on it.',
       'Sit your elf behind the drum, with a row of stuffed animals as fans.',
     ],
     elfNote:
@@ -413,7 +413,7 @@ export const SILLY_SCENES: Scene[] = [
       "Tape the beard under your elf's chin and sit it by the mirror, clear of the sink.",
     ],
     elfNote:
-      'The beard tonic said ONE drop, {children}. I thought it said one cup. Be honest: does it show? Fluffily, {elf}',
+      'I wished on a star for a little beard, {children}. Nothing happened, so I wished on forty more. Be honest: does it show? Fluffily, {elf}',
   },
   {
     id: 'tinsel-superstar',
