@@ -1,0 +1,46 @@
+import { randomBytes } from 'node:crypto';
+
+import { Rejection } from '@/domain/errors';
+
+import type { Queryable } from '../database/database';
+import { hashLookupKey } from '../hashing';
+
+// Longer than a year, since many families open the app only in December.
+const SESSION_LIFETIME_DAYS = 400;
+const TOKEN_BYTES = 32;
+
+export type Session = { tokenHash: string; userId: string; familyId: string | null };
+
+export function createUnauthorizedRejection(): Rejection {
+  return new Rejection('unauthorized', 'Please sign in again.');
+}
+
+/** Returns the bearer token. Only its hash is stored. */
+export async function createSession(database: Queryable, userId: string): Promise<string> {
+  const token = randomBytes(TOKEN_BYTES).toString('base64url');
+  await database.query(
+    `INSERT INTO sessions (token_hash, user_id, expires_at)
+     VALUES ($1, $2, now() + make_interval(days => $3))`,
+    [hashLookupKey(token), userId, SESSION_LIFETIME_DAYS],
+  );
+  return token;
+}
+
+export async function findSession(
+  database: Queryable,
+  token: string,
+): Promise<Session | undefined> {
+  const [session] = await database.query<Session>(
+    `SELECT token_hash AS "tokenHash", user_id AS "userId", family_id AS "familyId"
+     FROM sessions LEFT JOIN memberships USING (user_id)
+     WHERE token_hash = $1 AND expires_at > now()`,
+    [hashLookupKey(token)],
+  );
+  return session;
+}
+
+/** Also clears the push token, so that a signed-out device receives no pushes. */
+export async function endSession(database: Queryable, session: Session): Promise<void> {
+  await database.query('UPDATE users SET push_token = NULL WHERE id = $1', [session.userId]);
+  await database.query('DELETE FROM sessions WHERE token_hash = $1', [session.tokenHash]);
+}
