@@ -1,17 +1,18 @@
 import {
   createArc,
-  createBlob,
   createOval,
   createPolygon,
   createPolyline,
   createScallops,
+  createTube,
   type Curve,
   drawDetail,
   drawLine,
   drawShape,
+  drawStripes,
   drawTrimmedLine,
   joinCurves,
-  mapPart,
+  mapRange,
   PAGE_CANVAS,
   type Part,
   transformCurve,
@@ -28,6 +29,9 @@ const LEFT = -5;
 const RIGHT = PAGE_CANVAS.width + 5;
 const BOTTOM = PAGE_CANVAS.height + 5;
 const TABLE_EDGE_Y = 245;
+const TILES_PER_ROW = 8;
+const TILE_WIDTH = PAGE_CANVAS.width / TILES_PER_ROW;
+const TILE_HEIGHT = 14;
 
 function drawHorizontalLine(y: number): Part {
   return drawLine([
@@ -72,8 +76,23 @@ function drawRoom(horizonY: number, { detailLevel }: PartContext): Part {
   ];
 }
 
-function drawTable(horizonY: number): Part {
+function drawWallTiles(horizonY: number, rowCount: number): Part {
+  return mapRange(rowCount, (row) => {
+    const top = horizonY - (row + 1) * TILE_HEIGHT;
+    const drawJoint = (column: number) => {
+      const x = (column + (row % 2) / 2) * TILE_WIDTH;
+      return drawLine([
+        [x, top],
+        [x, top + TILE_HEIGHT],
+      ]);
+    };
+    return [drawHorizontalLine(top), mapRange(TILES_PER_ROW, drawJoint)];
+  });
+}
+
+function drawTable(horizonY: number, { detailLevel }: PartContext): Part {
   return [
+    detailLevel > 1 && drawWallTiles(horizonY, 3),
     drawFloor(horizonY),
     drawFloor(TABLE_EDGE_Y),
     drawLine(
@@ -125,12 +144,12 @@ function drawPond(horizonY: number): Part {
   ];
 }
 
-function drawLane(horizonY: number): Part {
-  const depth = BOTTOM - horizonY;
-  const lane = createBlob('102,0! 112,0! 136,0.3 128,0.62 150,1! 38,1! 62,0.62 108,0.32');
+function drawStreet(horizonY: number, { detailLevel }: PartContext): Part {
+  const sidewalk = createTube('-20,20 95,30 210,20', 10);
   return [
     drawFarHill(horizonY),
-    mapPart(drawDetail(lane), ([x, y]) => [x, horizonY + 2 + y * depth]),
+    detailLevel > 0 &&
+      transformPart([drawDetail(sidewalk), drawStripes(sidewalk, 11)], { y: horizonY }),
   ];
 }
 
@@ -145,7 +164,7 @@ export const BACKDROPS = {
   hills: drawHills,
   mountains: drawMountains,
   pond: drawPond,
-  lane: drawLane,
+  street: drawStreet,
   frostedHills: drawFrostedHills,
 } satisfies Record<string, DrawBackdrop>;
 

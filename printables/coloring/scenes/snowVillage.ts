@@ -47,7 +47,7 @@ const HILLSIDE: Scene = {
 };
 
 const MAIN_STREET: Scene = {
-  backdrop: 'lane',
+  backdrop: 'street',
   simple: {
     horizonY: 136,
     slots: [

@@ -92,7 +92,7 @@ const FOREST: Scene = {
 };
 
 const TOWN_SQUARE: Scene = {
-  backdrop: 'lane',
+  backdrop: 'street',
   simple: {
     horizonY: 150,
     slots: [

@@ -111,11 +111,8 @@ export function drawGrandfatherClock(): Part {
 }
 
 /** A rug is centered on its origin and spans x ±60. */
-export function drawScallopedRug({ detailLevel }: PartContext): Part {
-  return [
-    drawShape(createScallops(createOval(0, 0, 58, 13), 18, 0.28), 'cream'),
-    detailLevel > 1 && drawDetail(createOval(0, 0, 49, 8.5), 'red'),
-  ];
+export function drawScallopedRug(): Part {
+  return drawShape(createScallops(createOval(0, 0, 58, 13), 18, 0.28), 'cream');
 }
 
 export function drawStripedRug(): Part {

@@ -26,8 +26,9 @@ import { drawBow } from '../clothing';
 import type { PartContext } from '../context';
 import { drawDotFace } from '../face';
 import { drawDoor } from '../outdoors/buildings';
+import { drawSnowDrift } from '../outdoors/snowDrift';
 
-// Sweets stand on their origin. Cookies and candies are about 32 tall, and those on sticks 80.
+// Sweets stand on their origin. Small ones are about 32 tall; those planted in snow are 80.
 
 export function drawChipCookie(): Part {
   return [
@@ -102,12 +103,17 @@ export function drawLollipop({ detailLevel }: PartContext): Part {
     drawShape(createBox(-3, -44, 6, 44)),
     transformPart(drawPinwheel(20), { y: -60 }),
     detailLevel > 0 && transformPart(drawBow('green'), { y: -25, scale: 0.8 }),
+    drawSnowDrift(5),
   ];
 }
 
 export function drawCandyCane({ detailLevel }: PartContext): Part {
   const cane = createTube('-6,-5 -6,-34 -6,-60 -2,-71 8,-74 16,-68 18,-58', 11);
-  return [drawShape(cane), drawStripes(cane, detailLevel === 0 ? 6 : 8, 'red', 0.02)];
+  return [
+    drawShape(cane),
+    drawStripes(cane, detailLevel === 0 ? 6 : 8, 'red', 0.02),
+    transformPart(drawSnowDrift(7), { x: -6, y: -1 }),
+  ];
 }
 
 export function drawIceCream(): Part {
@@ -124,6 +130,7 @@ export function drawIceCream(): Part {
     ),
     transformPart(drawDotFace(), { y: -56, scale: 0.85 }),
     drawShape(createOval(0, -73, 5), 'red'),
+    drawSnowDrift(5),
   ];
 }
 

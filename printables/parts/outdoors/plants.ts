@@ -14,6 +14,8 @@ import {
   type Point,
 } from '@/printables/kit';
 
+import { drawSnowDrift } from './snowDrift';
+
 type TreeTier = {
   top: number;
   bottom: number;
@@ -45,10 +47,14 @@ export function drawTreeTier(
   return drawShape(joinCurves(createArc(rightSide), hem, createArc(leftSide)), color);
 }
 
+function drawTrunk(): Part {
+  return [drawShape(createBox(-5.5, -16, 11, 16), 'brown'), drawSnowDrift(7)];
+}
+
 /** 78 tall, spanning x ±27. */
 export function drawPine(): Part {
   return [
-    drawShape(createBox(-5.5, -14, 11, 14), 'brown'),
+    drawTrunk(),
     drawTreeTier({ top: -42, bottom: -14, topRadius: 9, bottomRadius: 27, bumpCount: 4 }),
     drawTreeTier({ top: -59, bottom: -34, topRadius: 5, bottomRadius: 21, bumpCount: 3 }),
     drawTreeTier({ top: -78, bottom: -53, topRadius: 0, bottomRadius: 14, bumpCount: 2 }),
@@ -57,11 +63,11 @@ export function drawPine(): Part {
 
 /** 78 tall, spanning x ±24. */
 export function drawSnowyFir(): Part {
-  const crown = createSymmetricBlob('0,-78! 13,-54 24,-22 18,-12 0,-11');
+  const crown = createSymmetricBlob('0,-78! 12,-54 25,-19! 14,-14 0,-13');
   return [
-    drawShape(createBox(-5.5, -14, 11, 14), 'brown'),
+    drawTrunk(),
     drawShape(crown, 'pine'),
-    drawTrimmedLine(crown, createScallops('28,-33 -28,-33', 4, 0.4)),
+    drawTrimmedLine(crown, createScallops('28,-35 -28,-35', 4, 0.4)),
 
     drawShape(
       joinCurves(

@@ -19,12 +19,9 @@ import {
 
 import { drawBow, drawSmallScarf, drawTopHat } from '../clothing';
 import type { PartContext } from '../context';
+import { drawSnowDrift } from './snowDrift';
 
 // Yard parts stand on their origin. Those on posts are 75 to 100 tall and within x ±20.
-
-function drawSnowMound(): Part {
-  return drawShape(createBlob('-14,1! -9,-5 -3,-5.5 4,-7 10,-4 14,1! 0,2'), 'snow');
-}
 
 export function drawLamppost({ detailLevel }: PartContext): Part {
   return [
@@ -34,18 +31,19 @@ export function drawLamppost({ detailLevel }: PartContext): Part {
     drawDetail(createBlob('0,-83! 4.4,-74 0,-69.5 -4.4,-74'), 'orange'),
     drawShape(createPolygon('0,-102 19,-87 -19,-87', 3), 'pine'),
     detailLevel > 0 && transformPart(drawBow(), { y: -48, scale: 0.8 }),
+    drawSnowDrift(10),
   ];
 }
 
 export function drawSignpost(): Part {
-  const pole = createTube('0,-4 0,-78', 9);
+  const pole = createTube('0,-3 0,-78', 9);
   return [
     drawShape(pole),
     drawStripes(pole, 6, 'red', 0.03),
     drawShape(createOval(0, -83, 8), 'gold'),
     drawShape(createPolygon('-19,-70 12,-70 22,-60 12,-50 -19,-50', 2), 'tan'),
     drawDetail(createStar(-1, -59.6, 7), 'cream'),
-    drawSnowMound(),
+    drawSnowDrift(6),
   ];
 }
 
@@ -56,7 +54,7 @@ export function drawMailbox(): Part {
     drawDetail(createBlob('-19,-40! -19,-55 -10,-65 -1,-55 -1,-40!'), 'darkRed'),
     drawLine('-14,-53 -6,-53'),
     drawShape(createPolygon('6,-50 6,-80 21,-80 21,-70 10.5,-70 10.5,-50', 1), 'gold'),
-    drawSnowMound(),
+    drawSnowDrift(6),
   ];
 }
 
@@ -67,7 +65,7 @@ export function drawBirdhouse(): Part {
     drawDetail(createOval(0, -67, 5.5), 'navy'),
     drawInk(createOval(0, -56.5, 1.5)),
     drawShape(createPolygon('0,-92 22,-73 17,-67 0,-82 -17,-67 -22,-73', 2.5), 'snow'),
-    drawSnowMound(),
+    drawSnowDrift(6),
   ];
 }
 

@@ -6,7 +6,6 @@ import {
   drawInk,
   drawShape,
   joinCurves,
-  type Knots,
   mirrorPart,
   parseKnots,
   type Part,
@@ -14,22 +13,18 @@ import {
 } from '@/printables/kit';
 
 import { type PartContext, pickExpression } from '../context';
-import { drawElfHat, drawElfMitten, drawElfShoe } from '../elf';
+import { drawElfHat, drawElfShoe } from '../elf';
 import { drawFace } from '../face';
+import { drawStickArm } from './stickArm';
 
 const CHIP_CENTERS = '-40,-104 -46,-85 -38,-59 -22,-55 -13,-41 6,-50 22,-43 35,-59 -6,-112 12,-115';
-
-function drawArm(spine: Knots): Part {
-  const arm = createTube(spine, 10);
-  return [drawShape(arm, 'brown'), transformPart(drawElfMitten(), arm.tip)];
-}
 
 /** A chocolate chip cookie in a stocking cap. */
 export function drawBigCookie(context: PartContext): Part {
   const chip = createPolygon('-4.5,-2.5 1.5,-5 5,1.5 -2,4.5', 2.5);
-  const bite = createScallops('54,-84 44,-94 49,-111', 3, 0.35);
+  const bite = createScallops('54,-88 39,-97 46,-116', 3, 0.35);
   const outline = joinCurves(
-    createArc('49,-111 28,-133 0,-140 -39,-124 -55,-86 -39,-47 0,-32 39,-47 54,-84'),
+    createArc('46,-116 28,-133 0,-140 -39,-124 -55,-86 -39,-47 0,-32 39,-47 54,-88'),
     bite,
   );
   const hat = drawElfHat({ hat: 'floppy', hatColor: 'red', isPlain: context.detailLevel === 0 });
@@ -37,7 +32,7 @@ export function drawBigCookie(context: PartContext): Part {
     mirrorPart([
       drawShape(createTube('16,-40 16,-16', 11), 'brown'),
       transformPart(drawElfShoe(), { x: 16, y: -14 }),
-      drawArm('44,-66 56,-57 59,-45'),
+      drawStickArm('42,-64 52,-56 55,-45'),
     ]),
     drawShape(outline, 'tan'),
     parseKnots(CHIP_CENTERS).map(([x, y], index) =>

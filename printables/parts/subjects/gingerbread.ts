@@ -1,7 +1,6 @@
 import {
   createArc,
   createBlob,
-  createBox,
   createHeart,
   createOval,
   createScallops,
@@ -11,6 +10,7 @@ import {
   drawDetail,
   drawLine,
   drawShape,
+  drawStripes,
   joinCurves,
   mirrorPart,
   type Part,
@@ -57,12 +57,24 @@ function drawButtons({ random }: PartContext): Part {
   ];
 }
 
+function drawVest(): Part {
+  return mirrorPart([
+    drawDetail(createBlob('10,-112! 26,-114! 27,-96 34,-80! 36,-55! 22,-52 13,-62'), 'green'),
+    drawDetail(createOval(24, -66, 4.5)),
+    drawDetail(createOval(21, -82, 4.5)),
+  ]);
+}
+
+function drawHeadWithBowTie(context: PartContext): Part {
+  return [drawHead(context), transformPart(drawBowTie(), { y: -109 })];
+}
+
 export function drawGingerbreadBoy(context: PartContext): Part {
   return [
     drawBody(),
+    context.detailLevel > 0 && drawVest(),
     drawButtons(context),
-    drawHead(context),
-    transformPart(drawBowTie(), { y: -109 }),
+    drawHeadWithBowTie(context),
   ];
 }
 
@@ -83,11 +95,12 @@ export function drawGingerbreadGirl(context: PartContext): Part {
   ];
 }
 
-function drawChefHat(): Part {
+function drawChefHat({ detailLevel }: PartContext): Part {
   return [
     drawShape(createSymmetricBlob('0,-52 13,-48 20,-39! 36,-39 43,-25 30,-10! 0,-10!')),
     mirrorPart(drawLine('11,-14 12,-21 15,-27')),
     drawShape(createBlob('-32,-13! 0,-16 32,-13! 33,4! 0,0 -33,4!')),
+    detailLevel > 0 && mirrorPart([drawLine('6.5,-16 6.5,0'), drawLine('19.5,-15 19.5,1.3')]),
   ];
 }
 
@@ -101,29 +114,32 @@ export function drawGingerbreadBaker(context: PartContext): Part {
     transformPart(spoon, { x: 62, y: -112, rotation: 8 }),
     drawBody(),
     drawShape(createSymmetricBlob('0,-116! 17,-116! 19,-92 29,-80! 28,-56 16,-46 0,-44')),
-    drawDetail(createHeart(0, -69, 12), 'red'),
-    drawHead(context),
-    transformPart(drawBowTie(), { y: -109 }),
-    transformPart(drawChefHat(), { y: -174.5, scale: 1.15 }),
+    drawDetail(createHeart(0, -66, 12), 'red'),
+    context.detailLevel > 0 && drawLine(createScallops('20.5,-89 -20.5,-89', 4)),
+    drawHeadWithBowTie(context),
+    transformPart(drawChefHat(context), { y: -174.5, scale: 1.15 }),
   ];
   return transformPart(baker, { scale: 0.85 });
 }
 
 export function drawGingerbreadInCocoa(context: PartContext): Part {
+  const rim = createTube('-50,-76 50,-76', 12);
   const mug = createSymmetricBlob('0,-78! 52,-78! 51,-40 42,-14 26,-7! 0,-7!');
   const createMotif = context.random.pickItem([createHeart, createStar]);
   return [
     drawShape(createOval(0, -9, 64, 10), 'cream'),
-    drawShape(createTube('46,-63 62,-64 68,-49 59,-33 42,-28', 11), 'red'),
-    transformPart(drawGingerbreadBoy(context), { y: -27, scale: 0.87 }),
+    drawShape(createTube('46,-61 60,-62 66,-49 58,-34 42,-29', 10), 'red'),
+    transformPart([drawBody(), drawHeadWithBowTie(context)], { y: -24, scale: 0.88 }),
     drawShape(createScallops(createOval(0, -80, 48, 9), 11, 0.4), 'cream'),
     drawShape(mug, 'red'),
-    drawDetail(createMotif(0, -40, 17), 'cream'),
+    drawDetail(createMotif(0, -39, 20), 'cream'),
+    context.detailLevel > 1 && drawDetail(createMotif(0, -38.5, 10), 'red'),
     context.detailLevel > 0 &&
       mirrorPart([
         drawDetail(createOval(35, -54, 6), 'cream'),
         drawDetail(createOval(30, -27, 6), 'cream'),
       ]),
-    drawShape(createBox(-56, -82, 112, 12, 6), 'white'),
+    drawShape(rim),
+    context.detailLevel > 0 && drawStripes(rim, 8, 'red', 0.02),
   ];
 }

@@ -24,7 +24,7 @@ import { drawReindeerHead } from '../animals/reindeer';
 // A rider is a waving bust whose origin is the middle of the face. The sleigh hides it below y 60.
 
 function drawWavingTorso(color: ColorRole): Part {
-  const arm = createTube('22,42 42,33 52,16', 18, 15);
+  const arm = createTube('22,44 44,37 56,22', 18, 15);
   return [
     drawShape(arm, color),
     transformPart(drawElfMitten(), { ...arm.tip, scale: 1.15 }),

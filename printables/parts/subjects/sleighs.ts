@@ -33,7 +33,7 @@ function drawSideDecoration({ random, detailLevel }: PartContext): Part {
 
 function drawCargo(context: PartContext): Part {
   return context.random.pickItem([true, false])
-    ? transformPart(drawToySack(context), { x: -41, y: -70, scale: 1.05, rotation: -16 })
+    ? transformPart(drawToySack(context), { x: -43, y: -72, scale: 1, rotation: -16 })
     : transformPart(drawWrappedBox({ ...context, detailLevel: 0 }, 36, 52), {
         x: -40,
         y: -62,
@@ -50,7 +50,7 @@ function drawSleigh(context: PartContext, rider: Part): Part {
   const trim = createTube(TOP_EDGE, 10);
   return [
     drawCargo(context),
-    transformPart(rider, { x: 10, y: -129 }),
+    transformPart(rider, { x: 6, y: -129 }),
     [-40, 20].map((x) => drawShape(createBox(x, -28, 11, 24), 'gold')),
     drawShape(createTube('-70,-5 -20,-5 30,-5 56,-6 72,-15 76,-30', 9), 'gold'),
     drawShape(createOval(75, -33, 6.5), 'gold'),

@@ -11,6 +11,7 @@ import {
   drawShape,
   joinCurves,
   mirrorPart,
+  parseKnots,
   type Part,
   transformPart,
 } from '@/printables/kit';
@@ -18,6 +19,22 @@ import {
 import { type PartContext, pickExpression } from '../context';
 import { drawFace } from '../face';
 import { drawDoor, drawPanedWindow } from '../outdoors/buildings';
+
+function drawFoundation(): Part {
+  return [
+    drawLine('-55,-11 55,-11'),
+    mirrorPart([drawLine('29,-11 29,0'), drawLine('42,-11 42,0')]),
+  ];
+}
+
+function drawRoofLights(): Part {
+  return [
+    drawDetail(createOval(0, -174, 5.5), 'gold'),
+    mirrorPart(
+      parseKnots('17,-166 35,-147 52,-130').map(([x, y]) => drawDetail(createOval(x, y, 4), 'red')),
+    ),
+  ];
+}
 
 export function drawSmilingHouse(context: PartContext): Part {
   const { detailLevel, random } = context;
@@ -35,7 +52,9 @@ export function drawSmilingHouse(context: PartContext): Part {
     ],
     drawShape(createBox(22, -194, 32, 13, 6), 'snow'),
     drawShape(createPolygon('-55,0 -55,-120 0,-180 55,-120 55,0', 2), 'butter'),
+    detailLevel > 0 && drawFoundation(),
     drawShape(roof, 'snow'),
+    detailLevel > 0 && drawRoofLights(),
     drawDetail(createMotif(0, -133, 12), 'red'),
     transformPart(drawFace(pickExpression(context)), { y: -104, scale: 1.3 }),
     drawDoor(0, 30, 50),

@@ -9,7 +9,6 @@ import {
   drawDetail,
   drawLine,
   drawShape,
-  type Knots,
   mirrorPart,
   type Part,
   transformPart,
@@ -17,15 +16,10 @@ import {
 
 import { drawBobbleHat, drawScarf, drawTopHat } from '../clothing';
 import { type PartContext, pickExpression } from '../context';
-import { drawElfMitten } from '../elf';
 import { drawCheeks, drawEyes, drawMouth } from '../face';
+import { drawStickArm } from './stickArm';
 
-function drawArm(spine: Knots, isFlipped: boolean): Part {
-  const arm = createTube(spine, 8);
-  return transformPart([drawShape(arm, 'brown'), transformPart(drawElfMitten(), arm.tip)], {
-    isFlipped,
-  });
-}
+const RAISED_ARM = '34,-76 47,-83 54,-95';
 
 function drawHead(context: PartContext): Part {
   const expression = pickExpression(context);
@@ -45,15 +39,14 @@ function drawFigure(context: PartContext): Part {
   return [
     drawShape(createSymmetricBlob('0,-72 40,-60 54,-30 40,-5 0,1'), 'snow'),
     drawShape(createOval(0, -72, 42, 31), 'snow'),
-    [-72, -55, -24].map((y) => drawDetail(createButton(-3, y, 6.5), 'charcoal')),
+    [-71, -54, -29, -12].map((y) => drawDetail(createButton(-3, y, 6.5), 'charcoal')),
     transformPart(drawScarf(context, 27), { y: -91 }),
     transformPart(drawHead(context), { y: -129, rotation: -6 }),
   ];
 }
 
 export function drawWavingSnowman(context: PartContext): Part {
-  const leftSpine = context.random.pickItem(['34,-76 49,-83 57,-95', '34,-80 48,-76 57,-68']);
-  return [drawArm('34,-76 49,-83 57,-95', false), drawArm(leftSpine, true), drawFigure(context)];
+  return [mirrorPart(drawStickArm(RAISED_ARM)), drawFigure(context)];
 }
 
 export function drawSnowmanWithBroom(context: PartContext): Part {
@@ -65,8 +58,8 @@ export function drawSnowmanWithBroom(context: PartContext): Part {
   ];
   return [
     transformPart(broom, { x: 55, rotation: 2 }),
-    drawArm('30,-76 40,-76 48,-78', false),
-    drawArm('34,-76 49,-83 57,-95', true),
+    drawStickArm('30,-76 40,-76 48,-78'),
+    transformPart(drawStickArm(RAISED_ARM), { isFlipped: true }),
     drawFigure(context),
   ];
 }

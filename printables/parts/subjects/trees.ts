@@ -5,11 +5,9 @@ import {
   createOval,
   createPolygon,
   createStar,
-  createTube,
   drawDetail,
   drawLine,
   drawShape,
-  type Knots,
   mirrorPart,
   parseKnots,
   type Part,
@@ -18,9 +16,10 @@ import {
 
 import { drawBobbleHat, drawScarf } from '../clothing';
 import { type PartContext, pickExpression } from '../context';
-import { drawElfMitten } from '../elf';
 import { drawFace } from '../face';
 import { drawTreeTier } from '../outdoors/plants';
+import { drawSnowDrift } from '../outdoors/snowDrift';
+import { drawStickArm } from './stickArm';
 
 function drawLowerTier(): Part {
   return drawTreeTier({ top: -92, bottom: -38, topRadius: 32, bottomRadius: 66, bumpCount: 5 });
@@ -89,17 +88,12 @@ function drawBoot(): Part {
   ];
 }
 
-function drawBranchArm(spine: Knots): Part {
-  const arm = createTube(spine, 10);
-  return [drawShape(arm, 'brown'), transformPart(drawElfMitten(), arm.tip)];
-}
-
 export function drawWavingTree(context: PartContext): Part {
   return [
     mirrorPart([
       drawShape(createBox(8, -42, 12, 24), 'brown'),
       transformPart(drawBoot(), { x: 14 }),
-      drawBranchArm('28,-104 46,-109 55,-121'),
+      drawStickArm('28,-104 46,-109 55,-121'),
     ]),
     drawDecoratedCrown(context),
   ];
@@ -112,6 +106,7 @@ export function drawBundledTree(context: PartContext): Part {
       : '-44,-29 -22,-31 0,-26 22,-31 44,-29 -30,-63 -8,-65';
   return [
     drawShape(createBlob('-11,-22! 11,-22! 12,-8 17,0! -17,0! -12,-8'), 'brown'),
+    drawSnowDrift(20),
     drawTreeTier({ top: -64, bottom: -20, topRadius: 36, bottomRadius: 67, bumpCount: 5 }),
     drawTreeTier({ top: -100, bottom: -52, topRadius: 28, bottomRadius: 58, bumpCount: 4 }),
     parseKnots(snowDots).map(([x, y]) =>
