@@ -1,7 +1,8 @@
 import axios, { isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { z } from 'zod';
 
-import { toFailure, toSuccess, UNAUTHORIZED_FAILURE, type Failure, type Result } from '../result';
+import { toFailure, toSuccess, type Failure, type Result } from '../result';
+import { classifyApiError } from './classifyApiError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -34,13 +35,7 @@ function classifyErrorResponse({ status, data }: AxiosResponse<unknown>): Failur
   // A captive portal's 401 or 404 must not end the session or reject an edit. A proxy's 413 is
   // final, because the same body would block the queue forever.
   if (!body.success) return status === 413 ? TOO_LARGE : UNAVAILABLE;
-
-  const { code, message, fields } = body.data.error;
-  if (code === 'unauthorized') return UNAUTHORIZED_FAILURE;
-  if (status === 429) return { kind: 'rateLimited', message };
-  if (status === 500) return { kind: 'serverError', message };
-  if (status > 500) return { kind: 'unavailable', message };
-  return { kind: 'rejected', status, code, message, fields };
+  return classifyApiError({ status, ...body.data.error });
 }
 
 /** Validates a 2xx body with `responseSchema`, which receives undefined for a 204. */

@@ -2,6 +2,7 @@ import { Rejection } from '@/domain/errors';
 import { applyDelta, type FamilyData } from '@/domain/familyData';
 import { createLocalContext, parseOperation, type Operation } from '@/domain/operations';
 
+import { classifyApiError } from '../backend/classifyApiError';
 import { toFailure, toSuccess, type Result } from '../result';
 import type { PendingEntry } from './outbox';
 
@@ -16,8 +17,7 @@ export function applyLocally(
     return toSuccess(applyDelta(data, effect));
   } catch (error) {
     if (!(error instanceof Rejection)) throw error;
-    const { status, code, message, fields } = error;
-    return toFailure({ kind: 'rejected', status, code, message, fields });
+    return toFailure(classifyApiError(error));
   }
 }
 
