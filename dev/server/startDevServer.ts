@@ -1,6 +1,7 @@
 import path from 'node:path';
 
-import express, { type RequestHandler } from 'express';
+import cors from 'cors';
+import express from 'express';
 
 import { createServer } from '@/server/src/createServer';
 import { createDatabase } from '@/server/src/database/database';
@@ -32,18 +33,6 @@ type DevServerOptions = {
 
 export type DevServer = { url: string; stop(): Promise<void> };
 
-const allowAnyOrigin: RequestHandler = (request, response, next) => {
-  response.set({
-    'Access-Control-Allow-Origin': '*',
-    'Access-Control-Allow-Methods': '*',
-    'Access-Control-Allow-Headers': '*, Authorization',
-    'Access-Control-Expose-Headers': 'Retry-After',
-    'Access-Control-Max-Age': '600',
-  });
-  if (request.method === 'OPTIONS') response.sendStatus(204);
-  else next();
-};
-
 /** Migrates the database and serves the real API, with CORS and the two `/dev` routes added. */
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
   const logger = createLogger('error');
@@ -59,7 +48,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const server = createServer({ pool, mailer, mediaStore, logger, pushGateway, trustProxy });
 
   const app = express();
-  app.use(allowAnyOrigin);
+  app.use(cors({ exposedHeaders: 'Retry-After', maxAge: 600 }));
   app.get('/dev/pushes', requireSession(database), async (request, response) => {
     const afterId = Number(request.query.after) || 0;
     response.json({ pushes: await pushGateway.listPushes(getSession(request).userId, afterId) });
