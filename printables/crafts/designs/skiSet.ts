@@ -1,0 +1,156 @@
+import {
+  createBox,
+  createOval,
+  createPolygon,
+  createScallops,
+  createTube,
+  drawDetail,
+  drawLabel,
+  drawLine,
+  drawShape,
+  drawStripes,
+  mapRange,
+  mirrorPart,
+  type Part,
+} from '@/printables/kit';
+import { drawElf } from '@/printables/parts/elf';
+
+import { drawCharacter, drawStars, drawTokens } from '../drawing/decorations';
+import { BOX_EDGES, drawFold } from '../drawing/layout';
+import { drawHeading } from '../drawing/lettering';
+import { createArch, createRectangle } from '../drawing/outlines';
+import type { Motif } from '../motifs/types';
+import { drawPanel, NEARER, projectPart } from '../preview/projection';
+import type { CraftDesign, Panel, Piece } from '../types';
+
+const SKI_WIDTH = 34;
+const SKI_LENGTH = 238;
+const STRAP_WIDTH = 16;
+const STRAP_LENGTH = 56;
+const POLE_WIDTH = 20;
+const POLE_LENGTH = 140;
+const BIB_SIZE = 62;
+
+function createSki(motif: Motif): Panel {
+  const centerX = SKI_WIDTH / 2;
+  const art = [
+    drawStars([[centerX, 19]], 7),
+    drawFold([0, 32], [SKI_WIDTH, 32]),
+    drawTokens(
+      motif,
+      [
+        [centerX, 52],
+        [centerX, 86],
+        [centerX, 216],
+      ],
+      24,
+    ),
+    [108, 166, 182].map((y) =>
+      drawDetail(
+        createPolygon([
+          [0, y + 8],
+          [centerX, y],
+          [SKI_WIDTH, y + 8],
+          [SKI_WIDTH, y + 15],
+          [centerX, y + 7],
+          [0, y + 15],
+        ]),
+      ),
+    ),
+    drawDetail(createBox(3, 136, SKI_WIDTH - 6, STRAP_WIDTH, 0)),
+    drawLabel('strap here', centerX, 145, { fontSize: 3.2 }),
+  ];
+  return { outline: createArch(SKI_WIDTH, SKI_LENGTH, 32), color: 'red', art };
+}
+
+function createBib(motif: Motif): Panel {
+  const art = [
+    drawHeading('Team elf', { x: BIB_SIZE / 2, y: 9, size: 6.5 }),
+    drawCharacter(motif, BIB_SIZE / 2, 37, 42),
+  ];
+  return { outline: createBox(0, 0, BIB_SIZE, BIB_SIZE, 7), color: motif.backgroundColor, art };
+}
+
+function listSidePieces(motif: Motif, side: string, index: number): Piece[] {
+  const stripes = mapRange(13, (stripe) =>
+    drawLine([
+      [0, 4 + stripe * 10],
+      [POLE_WIDTH, 14 + stripe * 10],
+    ]),
+  );
+  return [
+    { ...createSki(motif), label: `${side} ski`, transform: { x: 2 + index * 41, y: 8 } },
+    {
+      label: `${side} strap`,
+      outline: createRectangle(STRAP_WIDTH, STRAP_LENGTH),
+      tabEdges: [BOX_EDGES.top, BOX_EDGES.bottom],
+      art: drawStars('8,12 8,28 8,44', 5),
+      transform: { x: 160, y: 98 + index * 84 },
+    },
+    {
+      label: `${side} pole`,
+      outline: createRectangle(POLE_WIDTH, POLE_LENGTH),
+      art: [stripes, drawFold([POLE_WIDTH / 2, 0], [POLE_WIDTH / 2, POLE_LENGTH])],
+      transform: { x: 89 + index * 32, y: 98 },
+    },
+  ];
+}
+
+function createMedal(motif: Motif): Panel {
+  return {
+    outline: createOval(0, 0, 16),
+    color: 'gold',
+    art: [
+      drawDetail(createScallops(createOval(0, 0, 12.5), 14), 'butter'),
+      drawTokens(motif, '0,0', 17),
+    ],
+  };
+}
+
+function drawSkier(motif: Motif): Part {
+  const pole = createTube('47,-74 62,6', 6);
+  return [
+    [26, -22].map((z) =>
+      projectPart(drawPanel(createSki(motif)), [132, -2, z + 10], NEARER, [-1, 0, 0]),
+    ),
+    mirrorPart([drawShape(pole), drawStripes(pole, 8, 'red')]),
+    drawElf({
+      expression: 'laugh',
+      toeSide: 'right',
+      leftLeg: '-14,-26 -18,-4',
+      rightLeg: '12,-34 10,-20',
+      heldPart: drawPanel(createBib(motif), { x: -22, y: -84, scale: 0.71 }),
+    }),
+    drawPanel(createMedal(motif), { x: 108, y: -120, scale: 1.4 }),
+  ];
+}
+
+export const SKI_SET: CraftDesign = {
+  id: 'ski-set',
+  name: 'Elf Ski Set',
+  levels: [{ ageBand: '6–8', difficulty: 'medium', minutes: 25 }],
+  listParts: ({ motif }) => [
+    {
+      pieces: ['left', 'right'].flatMap((side, index) => listSidePieces(motif, side, index)),
+      decorateSteps: [`Color the racing gear with {markers}. ${motif.coloringTip}`],
+      assembleSteps: [
+        'Bend the tips of the [left ski] and [right ski] up on the dashed lines.',
+        'Curve each strap into an arch and fold its tabs under. Stick both tabs in the box on a ski with the {glue stick}, so a boot can slide in from behind.',
+        'Fold the [left pole] and [right pole] in half the long way, stripes outside, and glue them shut.',
+      ],
+    },
+    {
+      pieces: [
+        { ...createBib(motif), label: 'race bib', transform: { x: 86, y: 14 } },
+        { ...createMedal(motif), label: 'medal', transform: { x: 171, y: 45 } },
+      ],
+      assembleSteps: [
+        'Put a loop of {painter’s tape} on the back of the [race bib], the [medal] and each pole, so your elf can wear and hold them.',
+      ],
+      playSteps: [
+        'Lean a cushion against the couch for a ski slope, and leave the gear beside it tonight.',
+      ],
+    },
+  ],
+  drawPreview: ({ motif }) => drawSkier(motif),
+};

@@ -1,0 +1,2 @@
+export { generateCraft, pickNextCraftSeed } from './generateCraft';
+export type { CraftOptions, GeneratedCraft } from './types';
