@@ -42,6 +42,7 @@ export function DateField<Values extends FieldValues, Output>({
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={texts.label}>
+        {/* The condition defers the evaluation of the calendar library. */}
         {isOpen && (
           <MonthCalendar value={date} onChange={selectDate} minDate={minDate} maxDate={maxDate} />
         )}

@@ -82,5 +82,5 @@ export const useInputBoxStyles = createThemedStyles(({ colors, tones }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 104, textAlignVertical: 'top' },
+  multiline: { minHeight: 72, textAlignVertical: 'top', fieldSizing: 'content' },
 }));

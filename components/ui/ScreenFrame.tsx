@@ -46,6 +46,8 @@ export function ScreenFrame({
       {isScrollable ? (
         <ScrollView
           ref={scrollRef}
+          // Lets a keyboard scroll a body that holds no control.
+          tabIndex={0}
           refreshControl={refreshControl}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.scrollContent, { paddingBottom }]}

@@ -46,7 +46,7 @@ export function TextListField<Values extends FieldValues, Output>({
           aria-label={`${itemLabel} ${index + 1}`}
           autoFocus={isNew}
           value={text}
-          onChangeText={(newText) => updateRow(key, newText)}
+          onChangeText={(newText) => updateRow(key, newText.replaceAll('\n', ' '))}
           enterKeyHint={canAdd ? 'next' : 'done'}
           submitBehavior={canAdd && text ? 'submit' : 'blurAndSubmit'}
           onSubmitEditing={canAdd && text ? () => insertRow(index + 1) : undefined}

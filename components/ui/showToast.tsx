@@ -13,18 +13,19 @@ type ToastOptions = {
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
 
+/** A repeated `message` replaces its toast instead of stacking another. */
 export function showToast({ message, tone, action }: ToastOptions): void {
   const dismissingAction = action && {
     label: action.label,
     onPress() {
-      toast.dismiss(toastId);
+      toast.dismiss(message);
       action.onPress();
     },
   };
 
   activateToastHost();
-  const toastId = toast.custom(
-    <ToastCard message={message} tone={tone} action={dismissingAction} />,
-    { duration: action ? DURATION_WITH_ACTION_MS : DURATION_MS },
-  );
+  toast.custom(<ToastCard message={message} tone={tone} action={dismissingAction} />, {
+    id: message,
+    duration: action ? DURATION_WITH_ACTION_MS : DURATION_MS,
+  });
 }

@@ -27,6 +27,7 @@ export const SheetDialog = memo(function SheetDialog({ entry, isActive }: SheetD
   const styles = useStyles();
   const removeEntry = useSheetStore((state) => state.removeEntry);
   const dialogRef = useRef<View>(null);
+  const hasFocusRef = useRef(false);
   // Runs from -1 (closed) to 0 (open).
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
@@ -39,7 +40,9 @@ export const SheetDialog = memo(function SheetDialog({ entry, isActive }: SheetD
   }, [isOpen, key, removeEntry]);
 
   useEffect(() => {
-    if (isActive) dialogRef.current?.focus();
+    if (!isActive) hasFocusRef.current = false;
+    // An input with autoFocus may have taken the focus already.
+    else if (!hasFocusRef.current) dialogRef.current?.focus();
   }, [isActive]);
 
   useEffect(() => {
@@ -58,6 +61,9 @@ export const SheetDialog = memo(function SheetDialog({ entry, isActive }: SheetD
       aria-label={title}
       aria-modal={isActive}
       tabIndex={-1}
+      onFocus={() => {
+        hasFocusRef.current = true;
+      }}
       onAccessibilityEscape={onClose}
       onKeyDownCapture={(event) => {
         if (event.nativeEvent.key === 'Escape') onClose();

@@ -1,11 +1,18 @@
+import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { Toaster } from 'sonner-native';
 import { create } from 'zustand';
 
+import { DURATIONS_MS } from '@/constants/motion';
 import { SPACE } from '@/constants/spacing';
 
 import { useDockInset } from '../useDockInset';
 import { selectActiveKey } from './sheetStore';
 import { useSheetStore } from './SheetStoreProvider';
+
+const ANIMATION = {
+  enter: FadeIn.duration(DURATIONS_MS.quick),
+  exit: FadeOut.duration(DURATIONS_MS.quick),
+};
 
 const useIsActivated = create(() => false);
 
@@ -25,6 +32,7 @@ export function ToastHost() {
       // At the bottom a toast would cover an open sheet's controls.
       position={isSheetOpen ? 'top-center' : 'bottom-center'}
       offset={isSheetOpen ? undefined : dockInset}
+      animation={ANIMATION}
       gap={SPACE.sm}
       visibleToasts={2}
       swipeToDismissDirection="left"

@@ -1,7 +1,11 @@
 import 'react-native';
 
-// Hardware keyboard and ARIA props that React Native's type declarations omit.
+// Standard keyboard, ARIA and sizing properties that React Native's type declarations omit.
 declare module 'react-native' {
+  interface TextStyle {
+    fieldSizing?: 'content';
+  }
+
   interface ViewProps {
     inert?: boolean;
     'aria-invalid'?: boolean;
