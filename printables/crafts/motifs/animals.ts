@@ -15,7 +15,6 @@ import {
 } from '@/printables/kit';
 import { drawCheeks, drawEyes } from '@/printables/parts/face';
 
-import { drawCharacter } from '../drawing/decorations';
 import type { Motif } from './types';
 
 function drawLionCub(): Part {

@@ -15,7 +15,6 @@ import {
   type Part,
 } from '@/printables/kit';
 
-import { drawCharacter } from '../drawing/decorations';
 import { drawMotifFace } from './motifFace';
 import type { Motif } from './types';
 

@@ -13,7 +13,6 @@ import {
 } from '@/printables/kit';
 import { drawEyes, drawMouth } from '@/printables/parts/face';
 
-import { drawCharacter } from '../drawing/decorations';
 import { drawRule } from '../drawing/layout';
 import type { Motif } from './types';
 

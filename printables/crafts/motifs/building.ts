@@ -11,7 +11,6 @@ import {
   transformPart,
 } from '@/printables/kit';
 
-import { drawCharacter } from '../drawing/decorations';
 import { drawRule } from '../drawing/layout';
 import { drawMotifFace } from './motifFace';
 import type { Motif } from './types';

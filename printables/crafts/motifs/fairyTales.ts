@@ -17,7 +17,6 @@ import {
 } from '@/printables/kit';
 import { drawCheeks } from '@/printables/parts/face';
 
-import { drawCharacter } from '../drawing/decorations';
 import type { Motif } from './types';
 
 function drawCrown(): Part {

@@ -10,7 +10,6 @@ import {
   transformPart,
 } from '@/printables/kit';
 
-import { drawCharacter } from '../drawing/decorations';
 import { drawMotifFace } from './motifFace';
 import type { Motif } from './types';
 

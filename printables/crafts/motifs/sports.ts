@@ -16,7 +16,6 @@ import {
   transformPart,
 } from '@/printables/kit';
 
-import { drawCharacter } from '../drawing/decorations';
 import { createCircularArc, getPolarPoint } from '../drawing/layout';
 import { drawMotifFace } from './motifFace';
 import type { Motif } from './types';
