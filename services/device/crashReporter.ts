@@ -1,11 +1,10 @@
 import Constants from 'expo-constants';
-import { Platform } from 'react-native';
 
 import type { CrashReporter } from './platform';
 
 async function loadReporter(): Promise<CrashReporter | null> {
   // Importing React Native Firebase throws in a build that does not link it.
-  if (Constants.expoConfig?.extra?.hasFirebase?.[Platform.OS] !== true) return null;
+  if (Constants.expoConfig?.extra?.hasFirebase !== true) return null;
   const { startCrashlytics } = await import('./crashlytics');
   return startCrashlytics();
 }

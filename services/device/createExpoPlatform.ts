@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { createBackgroundRefresh } from './backgroundRefresh';
 import { createCrashReporter } from './crashReporter';
 import { createFileStore } from './fileStore';
+import { HtmlView } from './HtmlView';
 import { createImageEncoder } from './imageEncoder';
 import { createLocationProvider } from './locationProvider';
 import { createNotifications } from './notifications';
@@ -34,6 +35,7 @@ export function createExpoPlatform(): DevicePlatform {
     imageEncoder: createImageEncoder(),
     location: createLocationProvider(),
     printer: createPrinter(),
+    HtmlView,
     sharing: createSharing(),
     notifications: createNotifications(),
     systemSettings: createSystemSettings(),

@@ -1,4 +1,7 @@
+import type { ComponentType } from 'react';
+
 import type { PaperSize } from '@/domain/enums';
+import type { PushGateway } from '@/domain/push';
 
 /**
  * Everything that the app needs from the operating system. An entry point builds one
@@ -13,12 +16,14 @@ export type DevicePlatform = {
   imageEncoder: ImageEncoder;
   location: LocationProvider;
   printer: Printer;
+  /** Fills its parent with an HTML document, in which no script runs. */
+  HtmlView: ComponentType<HtmlViewProps>;
   sharing: Sharing;
   notifications: Notifications;
   systemSettings: SystemSettings;
   backgroundRefresh: BackgroundRefresh;
   crashReporter: CrashReporter;
-  pushGateway?: { register(): Promise<string | null> };
+  pushGateway?: Pick<PushGateway, 'register'>;
 };
 
 /**
@@ -116,6 +121,8 @@ export type Printer = {
   /** Opens the print dialog. Resolves when cancelled, and ignores a call while it is open. */
   printPdf(pdf: PdfFile): Promise<void>;
 };
+
+export type HtmlViewProps = { html: string; accessibilityLabel: string };
 
 /** A call resolves when it is cancelled, and is ignored while the share sheet is open. */
 export type Sharing = {

@@ -1,0 +1,7 @@
+export { expect } from '@playwright/test';
+
+export * from './accessibility';
+export * from './api';
+export * from './device';
+export * from './fixtures';
+export * from './screenshots';
