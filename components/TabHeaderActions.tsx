@@ -1,11 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { SyncIndicator } from './SyncIndicator';
 import { IconButton } from './ui/IconButton';
 
 /** The controls at the end of every tab's header. */
 export function TabHeaderActions() {
   const navigation = useNavigation();
   return (
-    <IconButton icon="settings" label="Settings" onPress={() => navigation.navigate('Settings')} />
+    <>
+      <SyncIndicator />
+      <IconButton
+        icon="settings"
+        label="Settings"
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </>
   );
 }

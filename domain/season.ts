@@ -25,6 +25,11 @@ export function isInSeason(date: CalendarDate, { seasonStart, seasonEnd }: Seaso
   return date >= seasonStart && date <= seasonEnd;
 }
 
+/** Once `current` has ended, later dates that don't overlap it are the next season, not an edit. */
+export function isNextSeason(current: Season, proposed: Season, today: CalendarDate): boolean {
+  return today > current.seasonEnd && proposed.seasonStart > current.seasonEnd;
+}
+
 /** Returns the message to show beside the end date, or null if the season is valid. */
 export function findSeasonError(season: Season): string | null {
   const dayCount = countSeasonDays(season);

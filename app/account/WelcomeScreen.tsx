@@ -1,9 +1,12 @@
-import { TabScreen } from '@/components/ui/TabScreen';
+import { ScreenFrame } from '@/components/ui/ScreenFrame';
+import { SessionExpiredBanner, SignInForm, WelcomeHero } from '@/modules/account';
 
 export function WelcomeScreen() {
   return (
-    <TabScreen eyebrow="Merrynook" title="Welcome">
-      {null}
-    </TabScreen>
+    <ScreenFrame>
+      <WelcomeHero />
+      <SessionExpiredBanner />
+      <SignInForm />
+    </ScreenFrame>
   );
 }

@@ -1,9 +1,13 @@
-import { TabScreen } from '@/components/ui/TabScreen';
+import { ScreenFrame } from '@/components/ui/ScreenFrame';
+import { AccountFooter } from '@/modules/account';
+import { FamilySetupForms, SetupHeading } from '@/modules/family';
 
 export function FamilySetupScreen() {
   return (
-    <TabScreen eyebrow="Merrynook" title="Your family">
-      {null}
-    </TabScreen>
+    <ScreenFrame>
+      <SetupHeading step={1} title="Family setup" subtitle="You can change all of this later." />
+      <FamilySetupForms />
+      <AccountFooter />
+    </ScreenFrame>
   );
 }

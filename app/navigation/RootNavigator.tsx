@@ -1,4 +1,7 @@
 import { useSessionState } from '@/hooks/useSessionState';
+import { SyncAlerts } from '@/modules/account';
+import { ActivityToasts } from '@/modules/family';
+import { NotificationPrompt, NotificationRouter } from '@/modules/settings';
 import type { SessionState } from '@/services/session/sessionStore';
 
 import { SIGNED_OUT_ROUTES } from '../account/routes';
@@ -28,7 +31,11 @@ export function RootNavigator() {
     case 'signedOut':
       return <StackNavigator key={flow} routes={SIGNED_OUT_ROUTES} />;
     case 'familySetup':
-      return <StackNavigator key={flow} routes={FAMILY_SETUP_ROUTES} />;
+      return (
+        <StackNavigator key={flow} routes={FAMILY_SETUP_ROUTES}>
+          <SyncAlerts />
+        </StackNavigator>
+      );
     case 'firstSync':
       return <FirstSyncScreen />;
     case 'member':
@@ -37,7 +44,12 @@ export function RootNavigator() {
           key={flow}
           routes={MEMBER_ROUTES}
           initialRouteName={isNewMember ? 'Children' : 'Tabs'}
-        />
+        >
+          <SyncAlerts />
+          <ActivityToasts />
+          <NotificationRouter />
+          <NotificationPrompt />
+        </StackNavigator>
       );
   }
 }

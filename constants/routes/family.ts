@@ -1,1 +1,7 @@
-export type FamilyRouteParams = { FamilySetup: undefined; Children: undefined };
+export type FamilyRouteParams = {
+  FamilySetup: undefined;
+  FamilyDetails: undefined;
+  Children: undefined;
+  /** Adds a child when `childId` is absent. */
+  ChildEditor: { childId?: string };
+};

@@ -6,7 +6,7 @@ import { dateSchema, ideaIdSchema, idSchema } from '../fields';
 import { familyFields } from '../inputs';
 import { MAX_COUNT } from '../limits';
 import type { Family } from '../records';
-import { findSeasonError } from '../season';
+import { findSeasonError, isNextSeason } from '../season';
 import { defineOperation, type Effect } from './definition';
 import { assertInSeason } from './planChanges';
 import { setMembership } from './sets';
@@ -36,8 +36,7 @@ export const updateFamily = defineOperation({
     if (seasonError) throw createFieldRejection('seasonEnd', seasonError);
 
     const { seasonStart, seasonEnd } = family;
-    const startsNextSeason =
-      today !== undefined && today > seasonEnd && updated.seasonStart > seasonEnd;
+    const startsNextSeason = today !== undefined && isNextSeason(family, updated, today);
     if (!startsNextSeason) return { records: { family: updated } };
 
     if (family.pastSeasons.length >= MAX_COUNT.pastSeasons) {

@@ -1,0 +1,34 @@
+import { useTransition } from 'react';
+
+import { useServices } from '@/hooks/useServices';
+
+import { Chip } from '../ui/Chip';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import type { SyncStatus } from './syncStatus';
+
+type SyncStatusSheetProps = { status: SyncStatus; unsentWork: string | null; onClose: () => void };
+
+export function SyncStatusSheet({ status, unsentWork, onClose }: SyncStatusSheetProps) {
+  const { session } = useServices();
+  const [isSyncing, startSync] = useTransition();
+
+  function retrySync() {
+    startSync(async () => {
+      await session.synchronize();
+    });
+  }
+
+  return (
+    <Sheet
+      isOpen
+      title={status.title}
+      cancelLabel="Close"
+      onClose={onClose}
+      action={{ label: 'Sync now', icon: 'refresh-cw', isLoading: isSyncing, onPress: retrySync }}
+    >
+      <Text tone="muted">{status.message}</Text>
+      {unsentWork && <Chip icon="clock" tone="gold" label={`${unsentWork} waiting`} />}
+    </Sheet>
+  );
+}

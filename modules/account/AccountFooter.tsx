@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { SPACE } from '@/constants/spacing';
+import { useUser } from '@/hooks/useUser';
+
+import { DeleteAccountSheet } from './DeleteAccountSheet';
+import { SignOutSheet } from './SignOutSheet';
+
+/** The account's actions for a user who has no family, and therefore no Settings. */
+export function AccountFooter() {
+  const { email } = useUser();
+  const [openSheet, setOpenSheet] = useState<'signOut' | 'deleteAccount' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+
+  return (
+    <View style={styles.footer}>
+      <Text variant="small" tone="muted" isCentered>
+        Signed in as {email}
+      </Text>
+      <View style={styles.buttons}>
+        <Button label="Sign out" variant="text" isCompact onPress={() => setOpenSheet('signOut')} />
+        <Button
+          label="Delete account"
+          variant="text"
+          isCompact
+          onPress={() => setOpenSheet('deleteAccount')}
+        />
+      </View>
+      {openSheet === 'signOut' && <SignOutSheet onClose={closeSheet} />}
+      {openSheet === 'deleteAccount' && <DeleteAccountSheet onClose={closeSheet} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { marginTop: 'auto', paddingTop: SPACE.sm },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACE.lg,
+  },
+});

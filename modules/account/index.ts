@@ -1,0 +1,14 @@
+export { AccountFooter } from './AccountFooter';
+export { DeleteAccountSheet } from './DeleteAccountSheet';
+export { DeletionSheet } from './DeletionSheet';
+export { describeDeparture, describeFamilyDeletion } from './deletionText';
+export { ExitSheet } from './ExitSheet';
+export { ForgotPasswordForm } from './ForgotPasswordForm';
+export { FormIntro } from './FormIntro';
+export { ResetPasswordForm } from './ResetPasswordForm';
+export { SessionExpiredBanner } from './SessionExpiredBanner';
+export { SignInForm } from './SignInForm';
+export { SignOutSheet } from './SignOutSheet';
+export { SignUpForm } from './SignUpForm';
+export { SyncAlerts } from './SyncAlerts';
+export { WelcomeHero } from './WelcomeHero';

@@ -1,0 +1,10 @@
+export { ActivityToasts } from './ActivityToasts';
+export { ChildForm } from './children/ChildForm';
+export { ChildList } from './children/ChildList';
+export { HouseholdSection } from './children/HouseholdSection';
+export { useChildEditor } from './children/useChildEditor';
+export { FamilyFields } from './details/FamilyFields';
+export { formatSeason } from './details/seasonChange';
+export { useFamilyEditor } from './details/useFamilyEditor';
+export { FamilySetupForms } from './setup/FamilySetupForms';
+export { SetupHeading } from './setup/SetupHeading';

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { SettingsGroup } from '@/components/ui/SettingsGroup';
+import { SettingsRow } from '@/components/ui/SettingsRow';
+import { compareByCreation } from '@/domain/familyData';
+import { formatList } from '@/domain/text';
+import { useFamilyData } from '@/hooks/useFamilyData';
+import { formatSeason } from '@/modules/family';
+
+export function FamilySection() {
+  const navigation = useNavigation();
+  const family = useFamilyData((data) => data.family);
+  const children = useFamilyData((data) => data.children);
+  const childNames = [...children].sort(compareByCreation).map((child) => child.name);
+  const openDetails = () => navigation.navigate('FamilyDetails');
+
+  return (
+    <SettingsGroup title="Family">
+      <SettingsRow
+        icon="home"
+        label="Family details"
+        description={`${family.name} · ${family.elfName}`}
+        onPress={openDetails}
+      />
+      <SettingsRow
+        icon="calendar"
+        tone="frost"
+        label="Season dates"
+        description={formatSeason(family)}
+        onPress={openDetails}
+      />
+      <SettingsRow
+        icon="smile"
+        tone="gold"
+        label="Children"
+        description={formatList(childNames) || 'Ages, pets and foods to avoid'}
+        onPress={() => navigation.navigate('Children')}
+      />
+    </SettingsGroup>
+  );
+}

@@ -1,0 +1,9 @@
+export { AccountSection } from './AccountSection';
+export { DeviceSection } from './DeviceSection';
+export { ExitSection } from './ExitSection';
+export { FamilySection } from './FamilySection';
+export { InviteSection } from './InviteSection';
+export { MembersSection } from './MembersSection';
+export { NotificationPrompt } from './notifications/NotificationPrompt';
+export { NotificationRouter } from './notifications/NotificationRouter';
+export { RemindersSection } from './notifications/RemindersSection';

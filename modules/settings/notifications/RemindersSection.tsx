@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Banner } from '@/components/ui/Banner';
+import { SettingsGroup } from '@/components/ui/SettingsGroup';
+import { SettingsRow } from '@/components/ui/SettingsRow';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { TimeSheet } from '@/components/ui/TimeSheet';
+import { useDispatch } from '@/components/useDispatch';
+import { SPACE } from '@/constants/spacing';
+import { formatTime } from '@/domain/dates';
+import { SECRET_REMINDER_TITLE } from '@/domain/reminders';
+import { useFamilyData } from '@/hooks/useFamilyData';
+import { usePreference } from '@/hooks/usePreference';
+import { useServices } from '@/hooks/useServices';
+
+import { usePreferenceWriter } from '../usePreferenceWriter';
+
+export function RemindersSection() {
+  const { notifications, platform } = useServices();
+  const dispatch = useDispatch();
+  const savePreferences = usePreferenceWriter();
+  const reminderTime = useFamilyData((data) => data.family.reminderTime);
+  const permission = useStore(notifications.permissionStore);
+  const isEnabled = usePreference('areNotificationsEnabled') && permission === 'granted';
+  const showsDetails = usePreference('showsNotificationDetails');
+  const [isTimeSheetOpen, setIsTimeSheetOpen] = useState(false);
+
+  async function setNotificationsEnabled(isOn: boolean) {
+    await savePreferences({ areNotificationsEnabled: isOn });
+    if (isOn && permission !== 'granted') await notifications.requestPermission();
+  }
+
+  return (
+    <>
+      <SettingsGroup
+        title="Reminders"
+        footnote="The time is shared by your family. The switches are for this phone."
+      >
+        <SettingsRow
+          icon="clock"
+          label="Reminder time"
+          value={formatTime(reminderTime)}
+          description="The night before each morning"
+          onPress={() => setIsTimeSheetOpen(true)}
+        />
+        <View>
+          <SwitchRow
+            icon="bell"
+            tone="gold"
+            label="Notifications"
+            description="Nightly reminders and family updates"
+            isOn={isEnabled}
+            isDisabled={permission === 'blocked'}
+            onChange={(isOn) => void setNotificationsEnabled(isOn)}
+          />
+          {permission === 'blocked' && (
+            <View style={styles.banner}>
+              <Banner
+                tone="warning"
+                icon="bell-off"
+                message="Notifications for Merrynook are turned off in your phone’s settings, so it can’t remind you."
+                action={{
+                  label: 'Open settings',
+                  onPress: () => void platform.systemSettings.openSettings(),
+                }}
+              />
+            </View>
+          )}
+        </View>
+        <SwitchRow
+          icon={showsDetails ? 'eye' : 'eye-off'}
+          tone="frost"
+          label="Show details"
+          description={
+            showsDetails
+              ? 'Your lock screen names the elf and the spot. Keep it from young readers.'
+              : `Your lock screen just says “${SECRET_REMINDER_TITLE}”`
+          }
+          isOn={showsDetails}
+          isDisabled={!isEnabled}
+          onChange={(isOn) => void savePreferences({ showsNotificationDetails: isOn })}
+        />
+      </SettingsGroup>
+      {isTimeSheetOpen && (
+        <TimeSheet
+          isOpen
+          title="Default reminder time"
+          value={reminderTime}
+          onChange={(time) =>
+            void dispatch({ type: 'updateFamily', input: { reminderTime: time } })
+          }
+          onClose={() => setIsTimeSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ banner: { paddingBottom: SPACE.md } });
