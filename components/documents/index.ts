@@ -1,0 +1,3 @@
+export { DocumentButtons } from './DocumentButtons';
+export { DocumentPreview } from './DocumentPreview';
+export { useDocumentExport } from './useDocumentExport';
