@@ -16,10 +16,12 @@ function createNodeProject(displayName, testMatch) {
   return {
     displayName,
     testMatch,
-    testEnvironment: 'node',
+    testEnvironment: '<rootDir>/test/jest/nodeEnvironment.js',
     moduleNameMapper: ROOT_ALIAS,
     transform: {
-      '\\.[jt]s$': [
+      // node-pg-migrate uses import.meta, which only the full Expo preset rewrites.
+      'node-pg-migrate/.+\\.js$': 'babel-jest',
+      '\\.ts$': [
         'babel-jest',
         {
           configFile: false,
