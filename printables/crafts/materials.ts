@@ -1,3 +1,5 @@
+import { HAZARD_RULES } from '@/content/hazards';
+
 type Material = {
   /** The entry in a craft's materials list. */
   listing: string;
@@ -6,14 +8,17 @@ type Material = {
 };
 
 export const SCISSORS_MIN_AGE = 4;
-const SMALL_PARTS_MIN_AGE = 4;
+const POINTED_TOOL_MIN_AGE = 4;
+/** Also applies to anything with a cap. */
+const SMALL_PARTS_MIN_AGE = HAZARD_RULES['small-parts'].minAge;
 
 /** Keyed by the words that a step uses for the material. */
 export const MATERIALS: Record<string, Material> = {
   crayons: { listing: 'Crayons' },
+  'chunky crayons': { listing: 'Chunky crayons' },
   'white crayon': { listing: 'A white crayon' },
   markers: { listing: 'Washable markers', minAge: SMALL_PARTS_MIN_AGE },
-  'colored pencils': { listing: 'Colored pencils', minAge: 4 },
+  'colored pencils': { listing: 'Colored pencils', minAge: POINTED_TOOL_MIN_AGE },
   pen: { listing: 'A pen', minAge: SMALL_PARTS_MIN_AGE },
   'finger paint': { listing: 'Washable finger paint' },
   'blue paint': { listing: 'Washable blue paint' },
@@ -26,7 +31,7 @@ export const MATERIALS: Record<string, Material> = {
   'glue stick': { listing: 'A washable glue stick' },
   tape: { listing: 'Clear tape' },
   'painter’s tape': { listing: 'Painter’s tape' },
-  'craft sticks': { listing: 'Four craft sticks', minAge: 4 },
+  'craft sticks': { listing: 'Four craft sticks', minAge: POINTED_TOOL_MIN_AGE },
   ruler: { listing: 'A ruler' },
   'paper fastener': { listing: 'A paper fastener (brad)', minAge: SMALL_PARTS_MIN_AGE },
   'cup and spoon': { listing: 'A toddler cup and spoon' },

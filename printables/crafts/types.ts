@@ -41,6 +41,8 @@ export type Piece = {
   outline?: Curve;
   /** The indexes of the straight segments of `outline` that get a glue tab. */
   tabEdges?: readonly number[];
+  /** Whether the tabs overlap their partner without being folded. */
+  hasFlatTabs?: boolean;
   /** Slits and holes. */
   innerCuts?: readonly Curve[];
   /** From the piece's coordinates to the sheet's. */

@@ -53,7 +53,7 @@ export const BREAKFAST_PLACEMAT: CraftDesign = {
       ],
       decorateSteps: [
         'Grown-up: turn the [placemat] sideways and hold its corners down with {painter’s tape}.',
-        `Find the ${motif.name} on the plate and the ${motif.tokenName} around it. Scribble on each with {crayons}.`,
+        `Find the ${motif.name} on the plate and the ${motif.tokenName} around it. Scribble on each with {chunky crayons}.`,
       ],
       playSteps: [
         'Match a real {cup and spoon} to their shapes on the [placemat].',

@@ -41,7 +41,7 @@ function createSide(motif: Motif, word: string): Panel {
 
 function drawTent(motif: Motif): Part {
   return [
-    transformPart(createSide(motif, 'Shhh').art, { x: 2 + LENGTH, y: RIDGE_Y, rotation: 180 }),
+    transformPart(createSide(motif, 'Zzzz').art, { x: 2 + LENGTH, y: RIDGE_Y, rotation: 180 }),
     transformPart(createSide(motif, 'Camp').art, { x: 2, y: RIDGE_Y }),
     [RIDGE_Y - SLOPE_LENGTH, RIDGE_Y, RIDGE_Y + SLOPE_LENGTH].map((y) =>
       drawFold([1, y], [189, y]),
@@ -61,9 +61,9 @@ export const CAMPING_TENT: CraftDesign = {
   ],
   listParts: ({ motif }) => [
     {
-      pieces: [{ label: 'tent', labelPosition: [8, 5], art: drawTent(motif) }],
+      pieces: [{ label: 'tent', labelPosition: [95, 5], art: drawTent(motif) }],
       decorateSteps: [
-        `Color both sides of the [tent] with {crayons}. Can you find the ${motif.name} twice?`,
+        `Color both sides of the [tent] with {chunky crayons}. Can you find the ${motif.name} twice?`,
       ],
     },
     {
@@ -81,7 +81,7 @@ export const CAMPING_TENT: CraftDesign = {
     },
     {
       assembleSteps: [
-        'Stand the [tent] on a table and stick each [ground flap] down with {painter’s tape}.',
+        'With a grown-up, stand the [tent] on a table and stick each [ground flap] down with {painter’s tape}.',
       ],
       playSteps: [
         'Whisper good night. Your elf can camp inside, with head and boots poking out of the ends.',

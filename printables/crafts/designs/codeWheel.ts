@@ -103,7 +103,7 @@ function createReplyCard(): Piece {
     outline: createBox(0, 0, 46, 116, 4),
     art: [
       drawElfPortrait(23, 21, 34, 'wink'),
-      drawBlank('Key: A =', 5, 50, 36),
+      drawBlank('Key: big A meets', 5, 54, 36),
       mapRange(5, (index) => drawRule(5, 66 + index * 10.5, 36)),
     ],
     transform: { x: 142, y: 8 },
@@ -131,7 +131,7 @@ export const CODE_WHEEL: CraftDesign = {
           },
         ],
         decorateSteps: [
-          `Shade the two letter rings in different light colors with {colored pencils}. ${motif.coloringTip}`,
+          `Shade the two letter rings lightly with two different {colored pencils}. ${motif.coloringTip}`,
         ],
         assembleSteps: [
           'Have a grown-up poke a hole through the center dot of each wheel with a {pen}.',

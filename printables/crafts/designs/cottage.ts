@@ -1,13 +1,16 @@
 import {
   type ColorRole,
   createBox,
+  createHeart,
   createOval,
   createPolygon,
+  createPolyline,
   createScallops,
   createTube,
   drawDetail,
   drawLine,
   drawShape,
+  joinCurves,
   mapRange,
   type Part,
   type Point,
@@ -15,11 +18,11 @@ import {
 } from '@/printables/kit';
 import { drawElfHead } from '@/printables/parts/elf';
 import { drawDoor, drawPanedWindow } from '@/printables/parts/outdoors/buildings';
-import { drawPine } from '@/printables/parts/outdoors/plants';
+import { drawBerryBush } from '@/printables/parts/outdoors/plants';
 
-import { drawStars, drawTokens } from '../drawing/decorations';
+import { drawStars, drawTokens, drawTrimmedTree } from '../drawing/decorations';
 import { centerPart, drawFold, drawRule } from '../drawing/layout';
-import { drawLettering } from '../drawing/lettering';
+import { drawHeading } from '../drawing/lettering';
 import { createRectangle } from '../drawing/outlines';
 import type { Motif } from '../motifs/types';
 import { AWAY, drawPanel, projectPart, type Vector } from '../preview/projection';
@@ -45,12 +48,35 @@ const GABLE_CORNERS: readonly Point[] = [
   [WIDTH, ROOF_RISE],
 ];
 
+function drawIcing(): Part {
+  const [left, peak, right]: [Point, Point, Point] = [
+    [0, ROOF_RISE + 5],
+    [WIDTH / 2, 5],
+    [WIDTH, ROOF_RISE + 5],
+  ];
+  return drawDetail(
+    joinCurves(
+      createPolyline([
+        [0, ROOF_RISE + 2],
+        [WIDTH / 2, 2],
+        [WIDTH, ROOF_RISE + 2],
+      ]),
+      createScallops([right, peak], 5),
+      createScallops([peak, left], 5),
+    ),
+  );
+}
+
 function drawFrontGable(motif: Motif): Part {
   return [
-    drawDetail(createOval(WIDTH / 2, 24, 12), 'cream'),
-    drawTokens(motif, [[WIDTH / 2, 24]], 16),
+    drawDetail(createOval(WIDTH / 2, 27, 11), 'cream'),
+    drawTokens(motif, [[WIDTH / 2, 27]], 15),
     transformPart(drawDoor(WIDTH / 2, 24, 38), { y: HEIGHT }),
-    [12, WIDTH - 12].map((x) => drawPanedWindow(x, 56, 13, 17)),
+    drawDetail(createHeart(WIDTH / 2, 54, 5), 'cream'),
+    [12, WIDTH - 12].map((x) => [
+      drawPanedWindow(x, 53, 13, 17),
+      centerPart(drawBerryBush(), x, HEIGHT - 6, 18, 12),
+    ]),
   ];
 }
 
@@ -70,6 +96,7 @@ function createWalls(label: string, x: number, gableArt: Part, sideArt: Part): P
     outline: createPolygon([...GABLE_CORNERS, [WIDTH + DEPTH, ROOF_RISE], [WIDTH + DEPTH, HEIGHT]]),
     tabEdges: [1, 2, 4],
     art: [
+      drawIcing(),
       gableArt,
       drawFold([WIDTH, ROOF_RISE], [WIDTH, HEIGHT]),
       transformPart(sideArt, { x: WIDTH, y: ROOF_RISE }),
@@ -126,13 +153,8 @@ function createChimney(): Piece {
   };
 }
 
-function createYardSign(motif: Motif): Panel {
-  const art = drawLettering(motif.destination.replace(' ', '\n'), {
-    x: 24,
-    y: 11,
-    size: 5,
-    maxWidth: 40,
-  });
+function createYardSign(): Panel {
+  const art = drawHeading('Elves\nwelcome', { x: 24, y: 11, size: 5 });
   return { outline: createRectangle(48, 22), color: 'white', art };
 }
 
@@ -153,6 +175,7 @@ function drawFinishedCottage(motif: Motif): Part {
       AWAY,
     ),
     drawShape(createPolygon([...GABLE_CORNERS, [WIDTH, HEIGHT]]), 'tan'),
+    drawIcing(),
     drawFrontGable(motif),
     drawShape(
       createTube(
@@ -166,7 +189,7 @@ function drawFinishedCottage(motif: Motif): Part {
     ),
     projectPart(drawPanel(createRoofSlope()), [WIDTH / 2, -1, -OVERHANG], AWAY, downSlope),
     projectPart(chimney, [WIDTH / 2, -1, DEPTH / 2]),
-    drawPanel(createYardSign(motif), { x: -48, y: HEIGHT - 16, scale: 0.9 }),
+    drawPanel(createYardSign(), { x: -48, y: HEIGHT - 16, scale: 0.9 }),
   ];
 }
 
@@ -186,7 +209,7 @@ export const COTTAGE: CraftDesign = {
         createWalls(
           'back walls',
           100 + HEIGHT,
-          [centerPart(drawPine(), WIDTH / 2, 53, 50), drawStars([[WIDTH / 2, 26]], 7)],
+          centerPart(drawTrimmedTree(), WIDTH / 2, 48, 58),
           drawWindowWall('white', drawElfHead()),
         ),
         createRoof(),
@@ -196,14 +219,14 @@ export const COTTAGE: CraftDesign = {
       ],
       assembleSteps: [
         'Fold every dashed line back against the edge of a {ruler}, keeping the pictures outside.',
-        'With the {glue stick}, fix the end tab of the [front walls] behind the plain edge of the [back walls]. Join the other ends the same way to make a box.',
+        'Rub the {glue stick} on the end tab of the [front walls] and press it behind the plain edge of the [back walls]. Join the other ends the same way to make a box.',
         'Put glue on the four sloping tabs. Lower the [roof] on with an even overhang, and press the tabs from inside.',
       ],
     },
     {
       pieces: [createChimney()],
       assembleSteps: [
-        'Glue the [chimney] into a square tube. Sit its notches on the ridge and fix it with a little {tape}.',
+        'Glue the [chimney] into a square tube. Sit its notches on the ridge and hold it there with a little {tape}.',
       ],
     },
     {
@@ -211,7 +234,11 @@ export const COTTAGE: CraftDesign = {
         {
           label: 'yard sign',
           outline: createBox(0, -22, 48, 44, 0),
-          art: [createYardSign(motif).art, drawFold([0, 0], [48, 0])],
+          art: [
+            drawStars('10,-11 24,-11 38,-11', 5),
+            createYardSign().art,
+            drawFold([0, 0], [48, 0]),
+          ],
           transform: { x: 126, y: 224 },
         },
       ],

@@ -63,6 +63,7 @@ function createLinks(motif: Motif): Piece {
       [0, LINK_COUNT * LINK_HEIGHT],
     ]),
     tabEdges: mapRange(LINK_COUNT, (index) => index + 1),
+    hasFlatTabs: true,
     innerCuts: mapRange(LINK_COUNT - 1, (index) =>
       createSegment([0, (index + 1) * LINK_HEIGHT], [LINK_LENGTH, (index + 1) * LINK_HEIGHT]),
     ),

@@ -15,7 +15,13 @@ import {
 import { drawSmilingStar } from '@/printables/parts/outdoors/sky';
 import { drawLittleSnowman } from '@/printables/parts/outdoors/yard';
 
-import { drawBlank, drawCharacter, drawElfPortrait, drawTokens } from '../drawing/decorations';
+import {
+  drawBlank,
+  drawCharacter,
+  drawElfPortrait,
+  drawStars,
+  drawTokens,
+} from '../drawing/decorations';
 import { centerPart, drawFold } from '../drawing/layout';
 import { drawHeading, drawLettering } from '../drawing/lettering';
 import { createRectangle } from '../drawing/outlines';
@@ -76,10 +82,10 @@ function createCard(label: string, heading: string, x: number, art: Part): Piece
 }
 
 function drawScoreRow(index: number): Part {
-  const y = 27 + index * 27;
+  const y = 30 + index * 27;
   return [
     drawBlank('Player', 5, y, CARD_WIDTH - 10),
-    mapRange(5, (column) => drawDetail(createOval(9 + column * 9, y + 11, 3.4))),
+    mapRange(5, (column) => drawDetail(createOval(9 + column * 9, y + 7, 3.4))),
   ];
 }
 
@@ -106,6 +112,17 @@ export const DARE_CUBE: CraftDesign = {
       ],
     },
     {
+      ageBands: ['6–8'],
+      pieces: [
+        createCard('prize card', 'Champ!', 133, [
+          drawCharacter(motif, CARD_WIDTH / 2, 42, 44),
+          drawStars('13,73 27,73 41,73', 5),
+          drawBlank('Won by', 5, 96, CARD_WIDTH - 10),
+        ]),
+      ],
+      playSteps: ['Write the winner’s name on the [prize card].'],
+    },
+    {
       ageBands: ['9–12'],
       pieces: [
         createCard(
@@ -113,7 +130,7 @@ export const DARE_CUBE: CraftDesign = {
           'Twists',
           133,
           mapRange(5, (index) =>
-            drawBlank(`Round ${index + 1}`, 5, 29 + index * 16, CARD_WIDTH - 10),
+            drawBlank(`Round ${index + 1}`, 5, 30 + index * 16.5, CARD_WIDTH - 10),
           ),
         ),
       ],

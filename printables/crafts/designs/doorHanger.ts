@@ -3,7 +3,7 @@ import { createOval, type Curve, drawDetail, drawGlint, transformPart } from '@/
 import { drawCharacter, drawElfPortrait, drawStars, drawTokens } from '../drawing/decorations';
 import { createSegment } from '../drawing/layout';
 import { drawBubbleLetters, drawHeading } from '../drawing/lettering';
-import { createArch } from '../drawing/outlines';
+import { createArchedBox } from '../drawing/outlines';
 import type { Motif } from '../motifs/types';
 import { drawPanel } from '../preview/projection';
 import type { CraftDesign, Panel } from '../types';
@@ -21,7 +21,7 @@ function createDaySign(motif: Motif): Panel {
     drawCharacter(motif, CENTER_X, 162, 76),
     drawTokens(motif, '18,220 44,220 70,220', 20),
   ];
-  return { outline: createArch(WIDTH, HEIGHT), color: motif.backgroundColor, art };
+  return { outline: createArchedBox(WIDTH, HEIGHT), color: motif.backgroundColor, art };
 }
 
 function createNightSign(): Panel {
@@ -31,7 +31,7 @@ function createNightSign(): Panel {
     drawStars('13,114 76,180 12,180', 6.5),
     drawHeading('Tiptoe,\nelf!', { x: CENTER_X, y: 211, size: 10 }),
   ];
-  return { outline: createArch(WIDTH, HEIGHT), color: 'sky', art };
+  return { outline: createArchedBox(WIDTH, HEIGHT), color: 'sky', art };
 }
 
 /** The two slits mirror each other, so they line up once the signs are back to back. */

@@ -12,17 +12,22 @@ import {
   transformPart,
 } from '@/printables/kit';
 import { drawTreeTier } from '@/printables/parts/outdoors/plants';
-import { drawSmilingStar, drawSnowflake } from '@/printables/parts/outdoors/sky';
+import { drawMoon, drawSmilingCloud, drawSmilingStar } from '@/printables/parts/outdoors/sky';
+import { drawLittleSnowman } from '@/printables/parts/outdoors/yard';
 
-import { drawCharacter, drawTokens } from '../drawing/decorations';
+import { drawCharacter, drawStars } from '../drawing/decorations';
 import { centerPart } from '../drawing/layout';
 import type { Motif } from '../motifs/types';
 import { drawFinishedSheet } from '../preview/props';
 import type { CraftDesign } from '../types';
 
-const BULB_CENTERS = parseKnots(
-  '100,59 116,62 87,98 107,103 127,96 76,140 97,146 119,145 140,136 106,188 130,187 153,180',
-);
+const LIGHT_STRINGS = [
+  '98,59 118,60',
+  '87,98 107,103 128,97',
+  '76,140 97,146 119,146 140,139',
+  '84,184 106,189 130,188 153,182',
+];
+const BULB_CENTERS = LIGHT_STRINGS.flatMap(parseKnots);
 const BULB_COLORS: readonly ColorRole[] = ['red', 'yellow', 'blue'];
 
 function drawScene(motif: Motif): Part {
@@ -36,11 +41,14 @@ function drawScene(motif: Motif): Part {
   return [
     drawLine('3,232 60,228 130,232 187,228'),
     transformPart(tree, { x: 108 }),
+    LIGHT_STRINGS.map((string) => drawLine(string)),
     BULB_CENTERS.map(([x, y]) => drawDetail(createOval(x, y, 6.8))),
     centerPart(drawSmilingStar(), 108, 21, 40),
-    parseKnots('26,30 168,46 22,100').map(([x, y]) => centerPart(drawSnowflake(), x, y, 34)),
+    centerPart(drawMoon(), 30, 32, 48),
+    centerPart(drawSmilingCloud(), 161, 40, 44),
+    drawStars('24,96 174,92', 12),
     drawCharacter(motif, 48, 198, 90),
-    drawTokens(motif, '162,231', 32),
+    centerPart(drawLittleSnowman(), 166, 222, 48),
   ];
 }
 
@@ -50,9 +58,9 @@ export const FINGERPRINT_LIGHTS: CraftDesign = {
   levels: [{ ageBand: '2–3', difficulty: 'easy', minutes: 8 }],
   listParts: ({ motif }) => [
     {
-      pieces: [{ label: 'tree', labelPosition: [62, 64], art: drawScene(motif) }],
+      pieces: [{ label: 'tree', labelPosition: [110, 243], art: drawScene(motif) }],
       decorateSteps: [
-        `Scribble over the [tree] and the ${motif.name} with {crayons}. Outside the lines is fine!`,
+        `Scribble over the [tree] and the ${motif.name} with {chunky crayons}. Outside the lines is fine!`,
         'Grown-up: put a few small blobs of {finger paint} on a {paper plate}.',
         'Dip one finger and press it into each circle to turn on the lights. Count them together, then wash hands.',
       ],

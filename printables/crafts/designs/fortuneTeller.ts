@@ -9,14 +9,21 @@ import {
   drawShape,
   getItem,
   mapRange,
+  mirrorPart,
+  parseKnots,
   type Part,
   transformPart,
 } from '@/printables/kit';
 import { drawElfHead } from '@/printables/parts/elf';
-import { drawPine } from '@/printables/parts/outdoors/plants';
 import { drawSmilingStar } from '@/printables/parts/outdoors/sky';
 
-import { drawStars, drawTokens } from '../drawing/decorations';
+import {
+  drawCharacter,
+  drawElfPortrait,
+  drawStars,
+  drawTokens,
+  drawTrimmedTree,
+} from '../drawing/decorations';
 import { centerPart, drawFold, drawRule } from '../drawing/layout';
 import { drawHeading, drawLettering } from '../drawing/lettering';
 import type { Motif } from '../motifs/types';
@@ -27,7 +34,12 @@ const UNIT = 46;
 const DIAGRAM_RADIUS = 16;
 
 function listCornerPictures(motif: Motif): Part[] {
-  return [motif.drawCharacter(), drawElfHead({ isPlain: true }), drawSmilingStar(), drawPine()];
+  return [
+    motif.drawCharacter(),
+    drawElfHead({ isPlain: true }),
+    drawSmilingStar(),
+    drawTrimmedTree(),
+  ];
 }
 
 /** The top quarter of the square, which is centered on the origin, and its right-hand corner. */
@@ -53,7 +65,7 @@ function drawQuarter(motif: Motif, index: number, cornerPicture: Part): Part {
     ),
     drawTokens(motif, [[-0.3 * UNIT, -1.28 * UNIT]], 17),
     drawStars([[0.3 * UNIT, -1.28 * UNIT]], 8),
-    drawLettering(getItem(fortunes, index), { x: -16, y: 9.6 - UNIT, size: 3, maxWidth: 27 }),
+    drawLettering(getItem(fortunes, index), { x: -15, y: 9 - UNIT, size: 2.9, maxWidth: 25 }),
     [34, 27, 20].map((width, row) => drawRule(3, 7 * (row + 1) - UNIT, width)),
     drawFold([0, 0], [0, -2 * UNIT], [2 * UNIT, 0]),
     drawFold([-UNIT, -UNIT], [UNIT, -UNIT], [0, 0]),
@@ -84,19 +96,18 @@ function drawFoldDiagram(caption: string, x: number, rotation: number, scale: nu
   ];
 }
 
-/** The closed model from above: four peaks, each with its picture. */
-function drawFinishedTeller(pictures: readonly Part[], colors: readonly ColorRole[]): Part {
-  return colors.map((color, index) => {
-    const peak = [
-      drawShape(createPolygon('0,0 -46,-46 0,-30 46,-46'), 'silver'),
-      drawShape(createPolygon('0,-10 -46,-46 0,-98 46,-46'), color),
-      transformPart(pictures[index] && centerPart(pictures[index], 0, 0, 46), {
-        y: -51,
-        rotation: 180,
-      }),
-    ];
-    return transformPart(peak, { rotation: 180 + index * 90 });
-  });
+/** The open model from the front: two peaks show their insides, and two their outer flaps. */
+function drawFinishedTeller(flapColor: ColorRole): Part {
+  return [
+    drawShape(createPolygon('-40,20 40,20 30,58 0,88 -30,58'), 'silver'),
+    mirrorPart([
+      drawShape(createPolygon('0,18 0,-40 36,-68'), 'pink'),
+      drawShape(createPolygon('0,18 36,-68 64,-16'), 'yellow'),
+      drawShape(createPolygon('36,-68 78,-38 84,14 64,-16'), flapColor),
+      drawShape(createPolygon('0,18 64,-16 68,20'), 'pink'),
+      drawShape(createPolygon('0,22 42,-14 84,26 42,78'), flapColor),
+    ]),
+  ];
 }
 
 function createFoldingGuide(): Piece {
@@ -105,12 +116,7 @@ function createFoldingGuide(): Piece {
     art: [
       drawFoldDiagram('Face down: corners in', 32, 0, 1),
       drawFoldDiagram('Flip over: corners in again', 95, 45, 0.72),
-      centerPart(
-        drawFinishedTeller([], ['white', 'white', 'white', 'white']),
-        158,
-        0,
-        2 * DIAGRAM_RADIUS,
-      ),
+      centerPart(drawFinishedTeller('white'), 158, 0, 2 * DIAGRAM_RADIUS),
       drawLabel('Fingers under the flaps', 158, DIAGRAM_RADIUS + 8, { fontSize: 3.2 }),
     ],
     transform: { y: 221 },
@@ -151,14 +157,12 @@ export const FORTUNE_TELLER: CraftDesign = {
       ],
     },
   ],
-  drawPreview: ({ motif }) =>
-    transformPart(
-      drawFinishedTeller(listCornerPictures(motif), [
-        motif.backgroundColor,
-        'pink',
-        'sky',
-        'white',
-      ]),
-      { rotation: -12 },
+  drawPreview: ({ motif }) => [
+    drawFinishedTeller(motif.backgroundColor),
+    parseKnots('-38,-29 -12,-34 12,-34 38,-29').map(([x, y], index) =>
+      drawHeading(String(index + 1), { x, y, size: 11 }),
     ),
+    drawCharacter(motif, -41, 29, 44),
+    drawElfPortrait(41, 28, 46),
+  ],
 };

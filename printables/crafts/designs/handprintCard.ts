@@ -1,6 +1,7 @@
 import {
   createBox,
   createOval,
+  createScallops,
   createTube,
   drawShape,
   drawTint,
@@ -24,7 +25,7 @@ const FOLD_GAP = 3;
 
 function createFront(motif: Motif): Panel {
   const art = [
-    drawShape(createBox(80, 2, 104, HEIGHT - 4, 30)),
+    drawShape(createScallops(createBox(83, 4, 99, HEIGHT - 8, 30), 26, 0.3)),
     drawBubbleLetters('High\nfive!', { x: 39, y: 22, size: 14.5 }, 'red'),
     drawCharacter(motif, 38, 81, 66),
   ];
@@ -64,7 +65,7 @@ export const HANDPRINT_CARD: CraftDesign = {
           art: [
             transformPart(drawBack(motif), { x: 2 + WIDTH, y: FOLD_Y - FOLD_GAP, rotation: 180 }),
             drawFold([1, FOLD_Y], [189, FOLD_Y]),
-            transformPart([createFront(motif).art, drawPieceLabel('hand frame', 132, HEIGHT - 7)], {
+            transformPart([createFront(motif).art, drawPieceLabel('hand frame', 132, HEIGHT - 8)], {
               x: 2,
               y: FOLD_Y + FOLD_GAP,
             }),
@@ -73,7 +74,7 @@ export const HANDPRINT_CARD: CraftDesign = {
       ],
       assembleSteps: [
         'Grown-up: fold the [card] on the dashed line, with the pictures on the outside.',
-        `Scribble on the ${motif.name} with {crayons}. A grown-up writes your name on the back.`,
+        `Scribble on the ${motif.name} with {chunky crayons}. A grown-up writes your name on the back.`,
         'Spread {finger paint} on a {paper plate}. Press one hand in it, then press it in the [hand frame]. Wash hands.',
       ],
       playSteps: [

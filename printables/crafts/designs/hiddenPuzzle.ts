@@ -53,8 +53,8 @@ function createPicture(motif: Motif): Panel {
     centerPart(drawSmilingStar(), 150, 66, 44),
     centerPart(drawSnowflake(), 100, 62, 30),
     drawStars('18,54', 9),
-    drawElfFigure(46, 140, 134),
-    drawCharacter(motif, 134, 160, 92),
+    drawElfFigure(48, 140, 130),
+    drawCharacter(motif, 136, 162, 84),
     drawTokens(motif, '30,223 92,223 154,223', 21),
   ];
   return { outline: createRectangle(WIDTH, HEIGHT), color: motif.backgroundColor, art };

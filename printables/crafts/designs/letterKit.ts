@@ -17,7 +17,7 @@ import {
   drawTokens,
 } from '../drawing/decorations';
 import { drawFold, drawRule } from '../drawing/layout';
-import { drawHeading } from '../drawing/lettering';
+import { drawHeading, drawLettering } from '../drawing/lettering';
 import { createRectangle } from '../drawing/outlines';
 import type { Motif } from '../motifs/types';
 import { drawPanel } from '../preview/projection';
@@ -39,7 +39,7 @@ function createEnvelopeFront(motif: Motif): Panel {
     drawCharacter(motif, 26, ENVELOPE_HEIGHT / 2, 44),
     drawDetail(createBox(ENVELOPE_WIDTH - STAMP_SIZE - 4, 4, STAMP_SIZE, STAMP_SIZE, 0)),
     drawHeading('Elf\nmail', { x: 66, y: 16, size: 6 }),
-    drawBlank('To', 54, 46, 52),
+    drawBlank('To', 54, 50, 52),
   ];
   return {
     outline: createRectangle(ENVELOPE_WIDTH, ENVELOPE_HEIGHT),
@@ -51,18 +51,22 @@ function createEnvelopeFront(motif: Motif): Panel {
 function createEnvelope(motif: Motif): Piece {
   const [width, height] = [ENVELOPE_WIDTH, ENVELOPE_HEIGHT];
   const bottom = height + BOTTOM_FLAP_HEIGHT;
+  // The tabs end where the bottom flap does, so no glue is left exposed.
+  const tabTop = height - BOTTOM_FLAP_HEIGHT;
   return {
     label: 'envelope',
     outline: createPolygon([
       [0, 0],
       [width / 2, -TOP_FLAP_HEIGHT],
       [width, 0],
+      [width, tabTop],
       [width, height],
       [width, bottom],
       [0, bottom],
       [0, height],
+      [0, tabTop],
     ]),
-    tabEdges: [2, 6],
+    tabEdges: [3, 7],
     art: [
       createEnvelopeFront(motif).art,
       [0, height].map((y) => drawFold([0, y], [width, y])),
@@ -82,10 +86,10 @@ function createLetter(motif: Motif): Panel {
   const art = [
     drawHeading('Dear elf,', { x: 38, y: 13, size: 8 }),
     drawElfPortrait(88, 14, 23),
-    drawBlank('The best part of my day was', 7, 39, 90),
+    drawBlank('The best part of my day was', 7, 42, 90),
     drawFold([0, LETTER_HEIGHT / 2], [LETTER_WIDTH, LETTER_HEIGHT / 2]),
-    drawBlank('My question for you is', 7, 66, 90),
-    drawBlank('From', 7, 88, 62),
+    drawBlank('My question for you is', 7, 68, 90),
+    drawBlank('From', 7, 91, 62),
     drawTokens(motif, '87,85', 20),
   ];
   return { outline: createRectangle(LETTER_WIDTH, LETTER_HEIGHT), color: 'white', art };
@@ -148,13 +152,16 @@ export const LETTER_KIT: CraftDesign = {
     },
   ],
   drawPreview: ({ motif }) => [
-    drawPanel(createLetter(motif), { rotation: -8 }),
+    transformPart(
+      [drawPanel(createLetter(motif)), drawLettering('Finding you!', { x: 34, y: 36, size: 5 })],
+      { rotation: -8 },
+    ),
     transformPart(
       [
         drawPanel(createEnvelopeFront(motif)),
         drawPanel(createStamp(motif), { x: ENVELOPE_WIDTH - STAMP_SIZE - 4, y: 4 }),
       ],
-      { x: 50, y: 38, rotation: 6 },
+      { x: 50, y: 42, rotation: 6 },
     ),
   ],
 };

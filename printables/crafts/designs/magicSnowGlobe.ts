@@ -4,6 +4,7 @@ import {
   createPolygon,
   createScallops,
   drawDetail,
+  drawLine,
   drawShape,
   drawTint,
   joinCurves,
@@ -31,7 +32,11 @@ function drawGlobe(motif: Motif): Part {
   return [
     drawShape(createOval(95, 98, 90), 'sky'),
     transformPart(drawDetail(snowdrift), { x: 95, y: 98 }),
-    drawCharacter(motif, 95, 104, 114),
+    transformPart(
+      [drawLine(createCircularArc(80, -62, -34)), drawLine(createCircularArc(80, -28, -22))],
+      { x: 95, y: 98 },
+    ),
+    drawCharacter(motif, 95, 102, 118),
     drawShape(createPolygon('38,184 152,184 168,236 22,236', 4), 'red'),
     drawShape(createBox(32, 174, 126, 14, 7), 'gold'),
     drawShape(createBox(14, 232, 162, 14, 7), 'gold'),
@@ -48,8 +53,8 @@ export const MAGIC_SNOW_GLOBE: CraftDesign = {
       pieces: [{ label: 'snow globe', art: drawGlobe(motif) }],
       decorateSteps: [
         'Grown-up: press hard with a {white crayon} to hide lots of snowy dots inside the [snow globe].',
-        `Scribble on the ${motif.name} with bright {crayons}.`,
-        'Touch a {damp sponge} to a little {blue paint} and wipe it over the [snow globe]. Look, it’s snowing!',
+        `Scribble on the ${motif.name} with {chunky crayons}.`,
+        'Touch a {damp sponge} to a little {blue paint} and wipe it over the [snow globe]. The hidden snow appears!',
       ],
       playSteps: [`While it dries, ${motif.action}. Then show your elf the snow you made.`],
     },

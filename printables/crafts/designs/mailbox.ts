@@ -12,7 +12,7 @@ import {
 
 import { drawCharacter, drawElfPortrait, drawStars, drawTokens } from '../drawing/decorations';
 import { BOX_EDGES, drawFold, drawRule } from '../drawing/layout';
-import { drawBubbleLetters } from '../drawing/lettering';
+import { drawBubbleLetters, drawLettering } from '../drawing/lettering';
 import { createRectangle } from '../drawing/outlines';
 import { listFoldOffsets } from '../drawing/prism';
 import type { Motif } from '../motifs/types';
@@ -24,6 +24,7 @@ const LENGTH = 96;
 const WIDTH = 54;
 const HEIGHT = 64;
 const WALL_HEIGHT = 48;
+const LATCH_DEPTH = 10;
 const BEVEL = HEIGHT - WALL_HEIGHT;
 /** The shape of both ends, clockwise from the bottom left. The last edge is the floor. */
 const PROFILE: readonly Point[] = [
@@ -63,6 +64,7 @@ function createBody(motif: Motif): Piece {
         ),
       ),
       transformPart(wall, { y: getItem(offsets, FLOOR_EDGE - 1) }),
+      drawLettering('North Pole post', { x: LENGTH / 2, y: getPanelCenter(2), size: 5 }),
       drawPieceLabel('floor', LENGTH / 2, getPanelCenter(FLOOR_EDGE)),
     ],
     transform: { x: 3, y: 12 },
@@ -81,6 +83,24 @@ function createDoor(motif: Motif): Panel {
   };
 }
 
+function createLatchedDoor(motif: Motif): Piece {
+  const latch: Point[] = [
+    [BEVEL + 3, -LATCH_DEPTH],
+    [WIDTH - BEVEL - 3, -LATCH_DEPTH],
+  ];
+  return {
+    label: 'door',
+    outline: createPolygon([...PROFILE.slice(0, 3), ...latch, ...PROFILE.slice(3)]),
+    tabEdges: [FLOOR_EDGE + latch.length],
+    art: [
+      createDoor(motif).art,
+      drawFold([BEVEL, 0], [WIDTH - BEVEL, 0]),
+      drawPieceLabel('latch', WIDTH / 2, -3),
+    ],
+    transform: { x: 119, y: 108 },
+  };
+}
+
 function createFlag(): Panel {
   return {
     outline: createPolygon('0,0 36,0 29,11 36,22 11,22 11,58 0,58'),
@@ -92,7 +112,7 @@ function createFlag(): Panel {
 function drawFinishedMailbox(motif: Motif): Part {
   const roofColors: readonly ColorRole[] = ['red', 'pink'];
   return [
-    projectPart(drawPanel(createFlag()), [60, -42, WIDTH]),
+    projectPart(drawPanel(createFlag()), [42, -30, WIDTH]),
     roofColors.map((color, index) => {
       const [nearZ, nearY] = getItem(PROFILE, index + 1);
       const [farZ, farY] = getItem(PROFILE, index + 2);
@@ -125,7 +145,7 @@ export const MAILBOX: CraftDesign = {
     {
       pieces: [
         createBody(motif),
-        { ...createFlag(), label: 'flag', transform: { x: 106, y: 188 } },
+        { ...createFlag(), label: 'flag', transform: { x: 106, y: 189 } },
       ],
       decorateSteps: [`Color every piece with {colored pencils}. ${motif.coloringTip}`],
       assembleSteps: [
@@ -135,7 +155,7 @@ export const MAILBOX: CraftDesign = {
     {
       ageBands: ['9–12'],
       assembleSteps: [
-        'Hold the [flag] on a top corner of one picture wall. Have a grown-up poke a {paper fastener} through its dot and the wall, then spread the legs so it swivels.',
+        'Hold the dot of the [flag] near the top middle of one picture wall. Have a grown-up poke a {paper fastener} through both, then spread the legs so it swivels.',
       ],
     },
     {
@@ -145,14 +165,9 @@ export const MAILBOX: CraftDesign = {
           outline: createPolygon(PROFILE),
           tabEdges: PROFILE.map((_, index) => index),
           art: drawElfPortrait(WIDTH / 2, 35, 44),
-          transform: { x: 119, y: 18 },
+          transform: { x: 119, y: 16 },
         },
-        {
-          ...createDoor(motif),
-          label: 'door',
-          tabEdges: [FLOOR_EDGE],
-          transform: { x: 119, y: 103 },
-        },
+        createLatchedDoor(motif),
         {
           label: 'note',
           outline: createRectangle(40, 58),
@@ -160,15 +175,15 @@ export const MAILBOX: CraftDesign = {
             drawTokens(motif, '20,11', 14),
             mapRange(4, (index) => drawRule(4, 27 + index * 8, 32)),
           ],
-          transform: { x: 148, y: 188 },
+          transform: { x: 148, y: 189 },
         },
       ],
       assembleSteps: [
         'Wrap the [body] into a tunnel. Rub the {glue stick} on its tab and press it inside the far wall.',
-        'Glue the six tabs of the [back wall] inside one end. At the other end, glue the tab of the [door] on top of the [floor], so it drops open.',
+        'Glue the six tabs of the [back wall] inside one end. At the other end, glue the tab of the [door] to the inside of the [floor], so it drops open.',
       ],
       playSteps: [
-        'Write to your elf on the [note], pop it inside and shut the [door]. Check for a reply in the morning!',
+        'Write to your elf on the [note], pop it inside, shut the [door] and tuck in the [latch]. Check for a reply in the morning!',
       ],
     },
     {

@@ -12,7 +12,7 @@ import {
 } from '@/printables/kit';
 import { drawElf, ELF_POSES } from '@/printables/parts/elf';
 
-import { drawMedallion, drawStars, drawTokens } from '../drawing/decorations';
+import { drawCharacter, drawElfPortrait, drawStars, drawTokens } from '../drawing/decorations';
 import { BOX_EDGES, drawRule } from '../drawing/layout';
 import { createRectangle } from '../drawing/outlines';
 import type { Motif } from '../motifs/types';
@@ -42,7 +42,7 @@ function createCrownOutline(
 function createBigCrown(motif: Motif): Panel {
   const art = [
     drawRule(-FRONT_LENGTH / 2, -7, FRONT_LENGTH),
-    drawMedallion(motif, 0, -30, 27),
+    drawCharacter(motif, 0, -32, 42),
     drawTokens(motif, '-95,-25 -48,-27 48,-27 95,-25', 26),
     drawStars('-48,-53 48,-53 0,-65', 5.5),
   ];
@@ -74,11 +74,21 @@ function createBand(label: string, x: number): Piece {
     label,
     outline: createRectangle(BAND_HEIGHT, BAND_LENGTH),
     tabEdges: [BOX_EDGES.top],
+    hasFlatTabs: true,
     art: drawStars(
       mapRange(6, (index): Point => [BAND_HEIGHT / 2, 15 + index * 30]),
       8,
     ),
     transform: { x, y: 16 },
+  };
+}
+
+function createBadge(art: Part): Piece {
+  return {
+    label: 'royal badge',
+    outline: createOval(0, 0, 20),
+    art,
+    transform: { x: 119, y: 227 },
   };
 }
 
@@ -126,18 +136,18 @@ export const MATCHING_CROWNS: CraftDesign = {
       ],
     },
     {
+      ageBands: ['4–5'],
+      pieces: [createBadge(drawElfPortrait(0, -1, 29))],
+      assembleSteps: ['Glue the [royal badge] over the join at the back.'],
+    },
+    {
       ageBands: ['6–8'],
       pieces: [
-        {
-          label: 'royal badge',
-          outline: createOval(0, 0, 20),
-          art: [
-            drawTokens(motif, '0,-10', 13),
-            drawLabel('Ruler of', 0, 2, { fontSize: 3.6 }),
-            drawRule(-13, 11, 26),
-          ],
-          transform: { x: 119, y: 227 },
-        },
+        createBadge([
+          drawTokens(motif, '0,-10', 13),
+          drawLabel('Ruler of', 0, 2, { fontSize: 3.6 }),
+          drawRule(-13, 11, 26),
+        ]),
       ],
       assembleSteps: [
         'Write the name of your kingdom on the [royal badge] and glue it over the join at the back.',
@@ -145,7 +155,7 @@ export const MATCHING_CROWNS: CraftDesign = {
     },
   ],
   drawPreview: ({ motif }) => [
-    drawShape(createOval(0, -22, 88, 20), 'butter'),
+    drawShape(createOval(0, -36, 90, 26), 'butter'),
     drawWornCrown(createBigCrown(motif), FRONT_LENGTH),
     transformPart(
       [
@@ -155,7 +165,7 @@ export const MATCHING_CROWNS: CraftDesign = {
           scale: 0.56,
         }),
       ],
-      { x: 138, y: 22, scale: 0.85 },
+      { x: 152, y: 22, scale: 0.85 },
     ),
   ],
 };

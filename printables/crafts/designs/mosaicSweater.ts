@@ -25,30 +25,30 @@ import { drawFinishedSheet } from '../preview/props';
 import type { CraftDesign } from '../types';
 
 const SCRAP_CENTERS = parseKnots(
-  '58,102 132,102 36,120 154,120 24,146 166,146 54,176 136,176 58,196 76,197 95,196 114,197 132,196',
+  '62,122 128,122 38,134 152,134 21,121 169,121 55,176 135,176 56,195 76,195 95,196 114,195 134,195',
 );
 const SCRAP_COLORS: readonly ColorRole[] = ['red', 'green', 'gold', 'pink', 'teal'];
 
 function drawSweaterElf(motif: Motif): Part {
-  const sleeve = createTube('38,104 62,124 73,158', 34, 28);
-  const body = createSymmetricBlob('0,84 40,89 51,120 52,208! 0,208');
+  const sleeve = createTube('36,124 60,134 74,116', 30, 25);
+  const body = createSymmetricBlob('0,102 36,107 48,138 53,208! 0,208');
+  const zigzag = createPolyline(
+    mapRange(11, (index): Point => [-65 + index * 13, index % 2 ? 190 : 198]),
+  );
   const elf = [
     mirrorPart([
-      drawShape(createBox(12, 210, 18, 22), 'cream'),
-      transformPart(drawElfShoe(), { x: 21, y: 229, scale: 1.3 }),
-      transformPart(drawElfMitten(), { x: 75, y: 176, rotation: 172, scale: 1.35 }),
+      drawShape(createBox(10, 210, 16, 24), 'cream'),
+      transformPart(drawElfShoe(), { x: 18, y: 232, scale: 1.05, rotation: 4 }),
       drawShape(sleeve, 'blush'),
       drawStripes(sleeve, 2),
+      transformPart(drawElfMitten(), { x: 77, y: 101, rotation: 6, scale: 1.3 }),
     ]),
     drawShape(body, 'blush'),
-    drawTrimmedLine(
-      body,
-      createPolyline(mapRange(11, (index): Point => [-65 + index * 13, index % 2 ? 189 : 181])),
-    ),
-    drawShape(createBox(-55, 205, 110, 13, 5), 'red'),
-    drawMedallion(motif, 0, 140, 39),
-    drawShape(createTube('-24,86 0,94 24,86', 11), 'red'),
-    drawElfPortrait(0, 46, 88),
+    drawTrimmedLine(body, zigzag),
+    drawShape(createBox(-56, 204, 112, 12, 5), 'red'),
+    drawMedallion(motif, 0, 153, 35),
+    drawShape(createTube('-24,103 0,111 24,103', 11), 'red'),
+    drawElfPortrait(0, 55, 106),
   ];
   return transformPart(elf, { x: 95 });
 }
@@ -65,18 +65,18 @@ export const MOSAIC_SWEATER: CraftDesign = {
       pieces: [
         {
           label: 'sweater',
-          labelPosition: [22, 96],
+          labelPosition: [28, 184],
           art: [drawSweaterElf(motif), drawTokens(motif, '22,28 168,28', 34)],
         },
       ],
       decorateSteps: [
-        `Color the elf’s face and the ${motif.name} on the [sweater] with {crayons}.`,
+        `Color the elf’s face and the ${motif.name} on the [sweater] with {chunky crayons}.`,
       ],
     },
     {
       ageBands: ['2–3'],
       assembleSteps: [
-        'Tear {tissue paper} into scraps as big as a cracker. A grown-up can start each tear.',
+        'With a grown-up beside you, tear {tissue paper} into scraps as big as your palm.',
       ],
     },
     {

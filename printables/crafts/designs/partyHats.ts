@@ -25,7 +25,7 @@ const HALF_ANGLE = 52.5;
 const TOPPER_RADIUS = 16;
 
 /** The apex is at the origin and the rim is below it. */
-function createHat(art: Part): Pick<Piece, 'outline' | 'tabEdges' | 'art'> {
+function createHat(art: Part): Pick<Piece, 'outline' | 'tabEdges' | 'hasFlatTabs' | 'art'> {
   const [startAngle, endAngle] = [180 - HALF_ANGLE, 180 + HALF_ANGLE];
   return {
     outline: joinCurves(
@@ -33,6 +33,7 @@ function createHat(art: Part): Pick<Piece, 'outline' | 'tabEdges' | 'art'> {
       createCircularArc(SLANT_HEIGHT, startAngle, endAngle),
     ),
     tabEdges: [0],
+    hasFlatTabs: true,
     art: [
       drawLine(createScallops(createCircularArc(SLANT_HEIGHT - 11, endAngle, startAngle), 12)),
       drawStars('0,24', 7),
@@ -42,9 +43,7 @@ function createHat(art: Part): Pick<Piece, 'outline' | 'tabEdges' | 'art'> {
 }
 
 function drawSideTokens(motif: Motif): Part {
-  return [-36, 36].map((rotation) =>
-    transformPart([drawTokens(motif, '0,76', 23), drawStars('0,48', 6)], { rotation }),
-  );
+  return [-36, 36].map((rotation) => transformPart(drawTokens(motif, '0,75', 24), { rotation }));
 }
 
 function createTopper(): Panel {
@@ -76,7 +75,7 @@ export const PARTY_HATS: CraftDesign = {
         {
           ...createHat([drawCharacter(motif, 0, 64, 50), drawSideTokens(motif)]),
           label: 'elf hat',
-          transform: { x: 93, y: 11 },
+          transform: { x: 93, y: 12 },
         },
         {
           ...createHat([drawElfPortrait(0, 63, 52), drawSideTokens(motif)]),
@@ -90,7 +89,7 @@ export const PARTY_HATS: CraftDesign = {
       assembleSteps: [
         'Rub the {glue stick} on the tab of the [elf hat]. Curl it into a cone, tuck the tab under the other edge, and hold while you count to 20.',
         'Make the [guest hat] the same way.',
-        'Use {tape} to fix the [first star] and [second star] to the tips.',
+        'Stick the [first star] and [second star] to the tips with {tape}.',
       ],
       playSteps: [
         'Put the [guest hat] on a stuffed toy and leave the [elf hat] beside it. The party starts when you fall asleep!',

@@ -28,10 +28,13 @@ function drawCaption(text: string, y: number): Part {
 }
 
 function drawQuestions(prompts: readonly string[]): Part {
-  return prompts.map((prompt, index) => [
-    drawCaption(prompt, 12 + index * 27),
-    drawRule(6, 28 + index * 27, PAGE_WIDTH - 12),
-  ]);
+  return [
+    prompts.map((prompt, index) => [
+      drawCaption(prompt, 11 + index * 23),
+      drawDetail(createBox(6, 15 + index * 23, PAGE_WIDTH - 12, 12, 3)),
+    ]),
+    drawStars('18,82 30,82 42,82', 4),
+  ];
 }
 
 function drawCover(): Part {
@@ -60,7 +63,7 @@ function listPages(motif: Motif): Part[] {
       drawDetail(createScallops(createOval(CENTER_X, 52, 23, 30), 18)),
       drawDetail(createOval(CENTER_X, 52, 20, 27)),
     ],
-    drawQuestions(['Name', 'Age', 'Secret talent']),
+    drawQuestions(['Elf name', 'Age', 'Secret talent']),
     drawVisaPage(motif),
     drawQuestions(['Who I met', 'What I ate', 'Best moment']),
     [

@@ -1,10 +1,16 @@
 import { createBox, drawShape, getItem, mapRange, transformPart } from '@/printables/kit';
-import { drawPine } from '@/printables/parts/outdoors/plants';
+import { drawSnowflake } from '@/printables/parts/outdoors/sky';
 
-import { drawCharacter, drawElfFigure, drawStars, drawTokens } from '../drawing/decorations';
+import {
+  drawCharacter,
+  drawElfFigure,
+  drawStars,
+  drawTokens,
+  drawTrimmedTree,
+} from '../drawing/decorations';
 import { centerPart, createSegment, drawFold, drawRule } from '../drawing/layout';
 import { drawBubbleLetters, drawLettering } from '../drawing/lettering';
-import { createArch, createRectangle } from '../drawing/outlines';
+import { createArchedBox, createRectangle } from '../drawing/outlines';
 import type { Motif } from '../motifs/types';
 import { drawPanel, projectPart, RIGHT, type Vector } from '../preview/projection';
 import type { CraftDesign, Panel, Piece } from '../types';
@@ -25,7 +31,8 @@ const POP_UP_STEPS = [
 function createSky(): Panel {
   const art = [
     drawBubbleLetters('Surprise!', { x: CARD_WIDTH / 2, y: 15, size: 13 }, 'red'),
-    drawStars('14,15 170,15 62,40 122,40 10,56 174,56', 6),
+    drawStars('14,15 170,15 62,36 122,36', 6),
+    [30, 92, 154].map((x) => centerPart(drawSnowflake(), x, 47, 24)),
   ];
   return { outline: createRectangle(CARD_WIDTH, HALF_HEIGHT), color: 'sky', art };
 }
@@ -39,7 +46,7 @@ function createGround(motif: Motif): Panel {
 }
 
 function createFigures(motif: Motif): (Panel & { label: string })[] {
-  const outline = createArch(FIGURE_WIDTH, FIGURE_HEIGHT, 20);
+  const outline = createArchedBox(FIGURE_WIDTH, FIGURE_HEIGHT, 20);
   const centerX = FIGURE_WIDTH / 2;
   return [
     { label: 'elf figure', outline, color: 'blush', art: drawElfFigure(centerX, 31, 54) },
@@ -53,7 +60,7 @@ function createFigures(motif: Motif): (Panel & { label: string })[] {
       label: 'tree',
       outline,
       color: 'snow',
-      art: [centerPart(drawPine(), centerX, 34, 48), drawStars([[centerX, 10]], 6)],
+      art: centerPart(drawTrimmedTree(), centerX, 31, 54),
     },
   ];
 }
@@ -104,7 +111,7 @@ export const POP_UP_CARD: CraftDesign = {
       })),
       assembleSteps: [
         `Rub the {glue stick} on the marked front of each step. Stand the [${motif.name}] against the middle one, and the [elf figure] and [tree] against the others.`,
-        'Fold the {construction paper} in half for a cover. Glue the [card] inside it, keeping glue off the steps.',
+        'Fold the {construction paper} in half for a cover. Glue the [card] inside it, crease to crease, keeping glue off the steps.',
       ],
       playSteps: [
         'Write a message on the lines, close it slowly, and leave it for your elf to open.',

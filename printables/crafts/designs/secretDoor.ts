@@ -10,6 +10,7 @@ import {
   mirrorPart,
   transformPart,
 } from '@/printables/kit';
+import { drawBow } from '@/printables/parts/clothing';
 
 import {
   drawCharacter,
@@ -20,7 +21,7 @@ import {
 } from '../drawing/decorations';
 import { drawRule, getPolarPoint } from '../drawing/layout';
 import { drawBubbleLetters, drawHeading, drawLettering } from '../drawing/lettering';
-import { ARCH_EDGES, createArch } from '../drawing/outlines';
+import { ARCH_EDGES, createArchedBox } from '../drawing/outlines';
 import type { Motif } from '../motifs/types';
 import { drawPanel, NEARER, projectPart, RIGHT } from '../preview/projection';
 import type { CraftDesign, Panel } from '../types';
@@ -43,7 +44,7 @@ function createDoorway(motif: Motif): Panel {
     mirrorPart(mapRange(5, (index) => drawRule(radius, 19 * (index + 1), FRAME_BORDER))),
   ];
   const view = [
-    drawDetail(createArch(DOOR_WIDTH, DOOR_HEIGHT), motif.backgroundColor),
+    drawDetail(createArchedBox(DOOR_WIDTH, DOOR_HEIGHT), motif.backgroundColor),
     drawDetail(createBox(0, radius, 8, DOOR_HEIGHT - radius, 0), motif.backgroundColor),
     transformPart(drawLettering('Door tab goes here', { x: 0, y: 0, size: 2.8 }), {
       x: 4,
@@ -58,11 +59,11 @@ function createDoorway(motif: Motif): Panel {
     transformPart(stoneJoints, { x: FRAME_WIDTH / 2, y: FRAME_WIDTH / 2 }),
     transformPart(view, { x: FRAME_BORDER, y: FRAME_BORDER }),
   ];
-  return { outline: createArch(FRAME_WIDTH, FRAME_HEIGHT), color: 'silver', art };
+  return { outline: createArchedBox(FRAME_WIDTH, FRAME_HEIGHT), color: 'silver', art };
 }
 
 function createDoor(motif: Motif): Panel {
-  const outline = createArch(DOOR_WIDTH, DOOR_HEIGHT);
+  const outline = createArchedBox(DOOR_WIDTH, DOOR_HEIGHT);
   const art = [
     [18, 36, 54].map((x) =>
       drawTrimmedLine(outline, [
@@ -72,7 +73,8 @@ function createDoor(motif: Motif): Panel {
     ),
     drawDetail(createScallops(createOval(36, 42, 23), 12), 'green'),
     drawDetail(createOval(36, 42, 16), 'cream'),
-    drawTokens(motif, '36,42', 22),
+    drawTokens(motif, '36,41', 21),
+    transformPart(drawBow('gold'), { x: 36, y: 69, scale: 0.9 }),
     drawDetail(createOval(62, 90, 5.5), 'gold'),
     drawSign('Knock!', 36, 120, 50, 15),
   ];
@@ -142,7 +144,7 @@ export const SECRET_DOOR: CraftDesign = {
       [
         drawPanel(createDoorway(motif)),
         projectPart(
-          drawShape(createArch(DOOR_WIDTH, DOOR_HEIGHT)),
+          drawShape(createArchedBox(DOOR_WIDTH, DOOR_HEIGHT)),
           [FRAME_BORDER + 8, FRAME_BORDER, 0],
           [0, 0, -0.8],
         ),

@@ -18,9 +18,9 @@ import { drawElf } from '@/printables/parts/elf';
 import { drawCharacter, drawStars, drawTokens } from '../drawing/decorations';
 import { BOX_EDGES, drawFold } from '../drawing/layout';
 import { drawHeading } from '../drawing/lettering';
-import { createArch, createRectangle } from '../drawing/outlines';
+import { createArchedBox, createRectangle } from '../drawing/outlines';
 import type { Motif } from '../motifs/types';
-import { drawPanel, NEARER, projectPart } from '../preview/projection';
+import { drawPanel, projectPart } from '../preview/projection';
 import type { CraftDesign, Panel, Piece } from '../types';
 
 const SKI_WIDTH = 34;
@@ -60,7 +60,7 @@ function createSki(motif: Motif): Panel {
     drawDetail(createBox(3, 136, SKI_WIDTH - 6, STRAP_WIDTH, 0)),
     drawLabel('strap here', centerX, 145, { fontSize: 3.2 }),
   ];
-  return { outline: createArch(SKI_WIDTH, SKI_LENGTH, 32), color: 'red', art };
+  return { outline: createArchedBox(SKI_WIDTH, SKI_LENGTH, 32), color: 'red', art };
 }
 
 function createBib(motif: Motif): Panel {
@@ -110,8 +110,8 @@ function createMedal(motif: Motif): Panel {
 function drawSkier(motif: Motif): Part {
   const pole = createTube('47,-74 62,6', 6);
   return [
-    [26, -22].map((z) =>
-      projectPart(drawPanel(createSki(motif)), [132, -2, z + 10], NEARER, [-1, 0, 0]),
+    [-16, 4].map((y) =>
+      projectPart(drawPanel(createSki(motif)), [140 - y, y, 0], [0, 0.14, -1], [-1, 0, 0]),
     ),
     mirrorPart([drawShape(pole), drawStripes(pole, 8, 'red')]),
     drawElf({
@@ -121,7 +121,7 @@ function drawSkier(motif: Motif): Part {
       rightLeg: '12,-34 10,-20',
       heldPart: drawPanel(createBib(motif), { x: -22, y: -84, scale: 0.71 }),
     }),
-    drawPanel(createMedal(motif), { x: 108, y: -120, scale: 1.4 }),
+    drawPanel(createMedal(motif), { y: -172, scale: 0.85 }),
   ];
 }
 
@@ -147,9 +147,7 @@ export const SKI_SET: CraftDesign = {
       assembleSteps: [
         'Put a loop of {painter’s tape} on the back of the [race bib], the [medal] and each pole, so your elf can wear and hold them.',
       ],
-      playSteps: [
-        'Lean a cushion against the couch for a ski slope, and leave the gear beside it tonight.',
-      ],
+      playSteps: ['Leave the gear beside a plump pillow tonight. To an elf, that’s a mountain!'],
     },
   ],
   drawPreview: ({ motif }) => drawSkier(motif),

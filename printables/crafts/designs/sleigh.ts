@@ -55,6 +55,15 @@ function createSide(motif: Motif): Panel {
   return { outline, color: 'red', art };
 }
 
+/** Cancels the flip of the left side, so that a symbol such as a music note reads correctly. */
+function flipMotif(motif: Motif): Motif {
+  return {
+    ...motif,
+    drawCharacter: () => transformPart(motif.drawCharacter(), { isFlipped: true }),
+    drawToken: () => transformPart(motif.drawToken(), { isFlipped: true }),
+  };
+}
+
 function createSeat(motif: Motif): Piece {
   const offsets = listFoldOffsets(SEAT_PROFILE);
   const topEdge = offsets.map((x): Point => [x, 0]);
@@ -117,7 +126,7 @@ export const SLEIGH: CraftDesign = {
             label: 'left side',
             labelPosition: [86, 112],
             outline: transformCurve(side.outline, mirror),
-            art: transformPart(side.art, mirror),
+            art: transformPart(createSide(flipMotif(motif)).art, mirror),
             transform: { x: 4, y: 85 },
           },
           createSeat(motif),
@@ -133,7 +142,7 @@ export const SLEIGH: CraftDesign = {
           'Glue the [left side] to the other three tabs. Stand the sleigh up and level both runners before the glue sets.',
         ],
         playSteps: [
-          `Let it dry, then park it for your elf, who rides with boots up on the [dashboard]. Next stop: ${motif.destination}!`,
+          `Let it dry, then park it with its back to a wall. Your elf can lean there, boots up on the [dashboard]. Next stop: ${motif.destination}!`,
         ],
       },
     ];

@@ -1,10 +1,9 @@
 import { type ColorRole, createBox, drawShape, type Part, transformPart } from '@/printables/kit';
-import { drawPine } from '@/printables/parts/outdoors/plants';
 import { drawLittleSnowman } from '@/printables/parts/outdoors/yard';
 
-import { drawCharacter, drawElfFigure, drawStars, drawTokens } from '../drawing/decorations';
+import { drawCharacter, drawElfFigure, drawTokens, drawTrimmedTree } from '../drawing/decorations';
 import { centerPart } from '../drawing/layout';
-import { createArch } from '../drawing/outlines';
+import { createArchedBox } from '../drawing/outlines';
 import type { Motif } from '../motifs/types';
 import { drawPanel } from '../preview/projection';
 import type { CraftDesign, Panel } from '../types';
@@ -13,7 +12,7 @@ const WIDTH = 88;
 const HEIGHT = 114;
 
 function createPuppet(color: ColorRole, art: Part): Panel {
-  return { outline: createArch(WIDTH, HEIGHT), color, art };
+  return { outline: createArchedBox(WIDTH, HEIGHT), color, art };
 }
 
 function createPuppets(motif: Motif): (Panel & { label: string })[] {
@@ -33,10 +32,7 @@ function createPuppets(motif: Motif): (Panel & { label: string })[] {
     },
     {
       label: 'tree',
-      ...createPuppet('snow', [
-        centerPart(drawPine(), centerX, 65, 88),
-        drawStars([[centerX, 19]], 11),
-      ]),
+      ...createPuppet('snow', centerPart(drawTrimmedTree(), centerX, 59, 100)),
     },
   ];
 }
@@ -56,7 +52,7 @@ export const STICK_PUPPETS: CraftDesign = {
       })),
       decorateSteps: [`Color the four puppets with {crayons}. ${motif.coloringTip}`],
       assembleSteps: [
-        'Turn the puppets over. Use {tape} to fix one of the {craft sticks} to each, with half of it poking out below.',
+        'Turn the puppets over. Lay one of the {craft sticks} on each, half poking out below, and {tape} it down.',
       ],
       playSteps: [
         `Put on a show! The [elf puppet] and the [${motif.name}] travel to ${motif.destination}. Who is hiding behind the [tree]? The [snowman]!`,

@@ -151,7 +151,7 @@ export const TELEVISION: CraftDesign = {
       ],
       assembleSteps: [
         'Bend the [screen] gently across its middle, without creasing it, and snip along the two thick slits. Flatten it again.',
-        'Fold the four sides of the [cabinet] back against a {ruler}. Fix the tabs inside the corners with the {glue stick}.',
+        'Fold the four sides of the [cabinet] back against a {ruler}. Stick the tabs inside the corners with the {glue stick}.',
       ],
     },
     {
@@ -161,7 +161,7 @@ export const TELEVISION: CraftDesign = {
       ],
       assembleSteps: [
         'Glue the start of the [second film] onto the tab of the [first film], in one straight strip.',
-        'From behind, feed the start of the strip out through the right slit, across the [screen] and into the left slit. Let both ends curl out of the open back.',
+        'From behind, with the pictures facing forward, feed the start of the strip out through the right slit, across the [screen] and into the left slit. Let both ends curl out of the open back.',
       ],
     },
     {

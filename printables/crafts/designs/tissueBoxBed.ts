@@ -15,7 +15,7 @@ import { drawElfHead } from '@/printables/parts/elf';
 import { drawCharacter, drawSign, drawStars, drawTokens } from '../drawing/decorations';
 import { BOX_EDGES, drawFold } from '../drawing/layout';
 import { drawBubbleLetters } from '../drawing/lettering';
-import { ARCH_EDGES, createArch, createRectangle } from '../drawing/outlines';
+import { ARCH_EDGES, createArchedBox, createRectangle } from '../drawing/outlines';
 import type { Motif } from '../motifs/types';
 import { drawPanel, drawSurface, NEARER, projectPart, RIGHT } from '../preview/projection';
 import type { CraftDesign, Panel, Piece } from '../types';
@@ -31,13 +31,13 @@ const PILLOW_DEPTH = 25;
 function createHeadboard(motif: Motif): Panel {
   const art = [
     transformPart(
-      drawDetail(createArch(BED_WIDTH - 12, HEADBOARD_HEIGHT - 12, 34), motif.backgroundColor),
+      drawDetail(createArchedBox(BED_WIDTH - 12, HEADBOARD_HEIGHT - 12, 34), motif.backgroundColor),
       { x: 6, y: 6 },
     ),
     drawCharacter(motif, BED_WIDTH / 2, 42, 58),
     drawStars('19,44 101,44 19,66 101,66', 6.5),
   ];
-  return { outline: createArch(BED_WIDTH, HEADBOARD_HEIGHT, 40), color: 'wood', art };
+  return { outline: createArchedBox(BED_WIDTH, HEADBOARD_HEIGHT, 40), color: 'wood', art };
 }
 
 function createFootboard(): Panel {
@@ -45,7 +45,7 @@ function createFootboard(): Panel {
     drawSign('Sweet dreams', BED_WIDTH / 2, 37, 102, 20),
     drawStars('40,17 60,14 80,17', 6),
   ];
-  return { outline: createArch(BED_WIDTH, FOOTBOARD_HEIGHT, 22), color: 'wood', art };
+  return { outline: createArchedBox(BED_WIDTH, FOOTBOARD_HEIGHT, 22), color: 'wood', art };
 }
 
 function createQuilt(motif: Motif): Panel {
@@ -119,8 +119,8 @@ function drawFinishedBed(motif: Motif): Part {
       NEARER,
     ),
     transformPart(drawElfHead({ expression: 'asleep', hat: 'floppy' }), {
-      x: 132,
-      y: -66,
+      x: 122,
+      y: -72,
       scale: 0.56,
       rotation: -14,
       isFlipped: true,
@@ -141,6 +141,7 @@ export const TISSUE_BOX_BED: CraftDesign = {
           ...createHeadboard(motif),
           label: 'headboard',
           tabEdges: [ARCH_EDGES.bottom],
+          hasFlatTabs: true,
           transform: { x: 2, y: 8 },
         },
         {
@@ -152,7 +153,7 @@ export const TISSUE_BOX_BED: CraftDesign = {
       ],
       decorateSteps: [`Color every piece with {markers}. ${motif.coloringTip}`],
       assembleSteps: [
-        'Turn the {tissue box} upside down. Rub the {glue stick} on the tab of the [headboard] and press it against the top of one end, so the picture looks along the bed.',
+        'Turn the {tissue box} upside down. Rub the {glue stick} on the tab of the [headboard] and press it flat on one end, so the picture stands above the box and faces along it.',
         'Glue the [footboard] flat on the other end, with the words facing out.',
       ],
     },

@@ -12,6 +12,7 @@ import {
 } from '@/printables/kit';
 import { drawElf, drawElfHead, ELF_POSES, type ElfOptions } from '@/printables/parts/elf';
 import type { Expression } from '@/printables/parts/face';
+import { drawPine } from '@/printables/parts/outdoors/plants';
 
 import type { Motif } from '../motifs/types';
 import { centerPart, drawRule } from './layout';
@@ -65,7 +66,17 @@ export function drawSign(text: string, x: number, y: number, width: number, heig
   ];
 }
 
-/** A line to write on, with `prompt` under its start. Only for pieces that are printed upright. */
+/** A line to write on, under `prompt`. Only for pieces that are printed upright. */
 export function drawBlank(prompt: string, x: number, y: number, width: number): Part {
-  return [drawRule(x, y, width), drawLabel(prompt, x, y + 4, { fontSize: 3, anchor: 'start' })];
+  return [drawLabel(prompt, x, y - 8, { fontSize: 3.4, anchor: 'start' }), drawRule(x, y, width)];
+}
+
+/** A tree with a star and baubles. */
+export function drawTrimmedTree(): Part {
+  const baubles = parseKnots('0,-60 -7,-42 7,-44 -13,-22 0,-24 13,-21');
+  return [
+    drawPine(),
+    baubles.map(([x, y], index) => drawDetail(createOval(x, y, 3), index % 2 ? 'gold' : 'red')),
+    drawStars('0,-80', 9),
+  ];
 }

@@ -15,7 +15,7 @@ import { GLYPH_HEIGHT, GLYPHS } from './glyphs';
 
 type Stroke = readonly Knot[];
 
-const WORD_SPACING = 3.4;
+const WORD_SPACING = 5;
 const LINE_HEIGHT_RATIO = 1.6;
 
 /** `letterSpacing` is in glyph units. */

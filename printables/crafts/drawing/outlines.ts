@@ -7,11 +7,11 @@ import {
   joinCurves,
 } from '@/printables/kit';
 
-/** The segment indexes of `createArch`, for `Piece.tabEdges`. */
+/** The segment indexes of `createArchedBox`, for `Piece.tabEdges`. */
 export const ARCH_EDGES = { bottom: 3, left: 4 } as const;
 
 /** A box with a round top that is `rise` high. Its bounds start at the origin. */
-export function createArch(width: number, height: number, rise = width / 2): Curve {
+export function createArchedBox(width: number, height: number, rise = width / 2): Curve {
   const quarters = createOval(width / 2, rise, width / 2, rise).segments;
   return joinCurves(
     { segments: [getItem(quarters, 3), getItem(quarters, 0)] },

@@ -28,10 +28,11 @@ function drawPalette(): Part {
       createBlob('-4,-50 30,-42 42,-22 34,-4 40,12 42,32 18,50 -20,49 -50,28 -57,-8 -38,-40'),
       'sand',
     ),
-    parseKnots('-41,2 -32,-23 -8,-34 19,-29').map(([x, y], index) =>
+    parseKnots('-43,-3 -30,-26 -6,-35 20,-28').map(([x, y], index) =>
       drawDetail(createScallops(createOval(x, y, 8), 6, 0.32), getItem(colors, index)),
     ),
-    drawMotifFace(-2, 6, 0.92, 'grin'),
+    drawMotifFace(-8, 4, 0.86, 'grin'),
+    drawDetail(createOval(24, 32, 7, 6)),
     transformPart(brush, { x: 50, y: 0, rotation: 12 }),
   ];
 }

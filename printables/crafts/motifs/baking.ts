@@ -28,7 +28,8 @@ function drawSmilingCupcake(): Part {
   ];
   return [
     drawShape(createPolygon('-42,4 42,4 32,60 -32,60', 6), 'butter'),
-    mirrorPart(drawLine('32,12 25,60')),
+    mirrorPart([drawLine('31,12 24,60'), drawLine('13,52 12,60')]),
+    drawLine('0,53 0,60'),
     drawMotifFace(0, 24, 0.8),
     drawShape(
       joinCurves(
@@ -60,7 +61,7 @@ export const BAKING_MOTIF: Motif = {
   title: 'Cupcake',
   name: 'cupcake',
   tokenName: 'cookies',
-  coloringTip: 'Color the cupcake’s frosting in your favorite flavor.',
+  coloringTip: 'Frost the cupcake in your favorite flavor.',
   action: 'stir a giant pretend bowl of cupcakes',
   destination: 'Sprinkle Bakery',
   dares: ['Stir a\ngiant bowl', 'Wobble\nlike jelly', 'Rise like\na cupcake'],

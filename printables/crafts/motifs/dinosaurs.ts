@@ -6,6 +6,7 @@ import {
   createPolyline,
   createSymmetricBlob,
   drawAccent,
+  drawDetail,
   drawLine,
   drawShape,
   drawTrimmedLine,
@@ -19,11 +20,12 @@ import type { Motif } from './types';
 
 function drawDinosaur(): Part {
   const plates = [
-    { x: 1, y: -38, rotation: 48, scale: 0.8 },
-    { x: 6, y: -19, rotation: 85, scale: 0.8 },
+    { x: -17, y: -47, rotation: 8, scale: 0.7 },
+    { x: -1, y: -40, rotation: 48, scale: 0.75 },
+    { x: 5, y: -22, rotation: 88, scale: 0.75 },
     { x: 13, y: 5, rotation: 25 },
     { x: 31, y: 13, rotation: 35 },
-    { x: 46, y: 23, rotation: 10, scale: 0.75 },
+    { x: 48, y: 23, rotation: 8, scale: 0.75 },
   ];
   const drawLeg = (x: number) => [
     drawShape(createBox(x - 9, 42, 18, 25, 6), 'lime'),
@@ -36,7 +38,7 @@ function drawDinosaur(): Part {
   ];
   return [
     plates.map((plate) =>
-      transformPart(drawShape(createPolygon('-12,5 0,-19 12,5', 5), 'orange'), plate),
+      transformPart(drawShape(createPolygon('-14,6 0,-21 14,6', 8), 'orange'), plate),
     ),
     drawShape(createBox(-27, 38, 16, 26, 6), 'green'),
     drawShape(createBox(9, 40, 16, 24, 6), 'green'),
@@ -46,8 +48,11 @@ function drawDinosaur(): Part {
       createBlob('-30,-12! 0,-16! 5,0 28,9 48,22 60,18 69,5! 67,30 48,48 14,55 -20,48 -31,22'),
       'lime',
     ),
-    drawLine('-20,-4 -18,22 -6,42 18,47 42,50'),
-    parseKnots('8,20 25,26 12,34 38,35').map(([x, y], index) =>
+    drawDetail(createBlob('-31,-4! -17,-4! -13,24 -10,52! -20,48 -31,22'), 'butter'),
+    ['-31.5,13 -23,15 -14.3,13', '-30.5,27 -21,29 -12.7,27', '-26,40 -19,41.5 -11.3,40'].map(
+      (stripe) => drawLine(stripe),
+    ),
+    parseKnots('4,18 22,24 10,36 36,35').map(([x, y], index) =>
       drawAccent(createOval(x, y, 5.5 - index * 0.6), 'green'),
     ),
     drawShape(createBlob('-22,-49 0,-41 7,-22 -2,-5 -26,1 -50,-4 -57,-18 -46,-32 -39,-43'), 'lime'),

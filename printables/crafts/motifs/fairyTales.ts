@@ -34,10 +34,10 @@ function drawFrogPrince(): Part {
       drawShape(createBlob('20,34 36,19 50,24 47,44 30,56'), 'green'),
       transformPart(foot, { x: 42, y: 56, rotation: -15 }),
     ]),
-    drawShape(createOval(0, 32, 30, 27), 'lime'),
-    drawDetail(createOval(0, 37, 15, 18), 'butter'),
+    drawShape(createOval(0, 32, 25, 27), 'lime'),
+    drawDetail(createOval(0, 36, 20, 23), 'butter'),
     mirrorPart([
-      drawShape(createTube('23,24 22,40 16,54', 10, 8), 'lime'),
+      drawShape(createTube('23,18 22,38 16,54', 12, 8), 'lime'),
       transformPart(foot, { x: 15, y: 58, scale: 0.9 }),
     ]),
     transformPart(drawCrown(), { y: -47, scale: 1.05 }),

@@ -46,7 +46,7 @@ export const MUSIC_MOTIF: Motif = {
   title: 'Drumbeat',
   name: 'drum',
   tokenName: 'music notes',
-  coloringTip: 'Color the drum in the loudest colors you have.',
+  coloringTip: 'Save your loudest colors for the drum.',
   action: 'march and tap your tummy like a drum',
   destination: 'Jingle Hall',
   dares: ['Drum on\nyour knees', 'Hum a\nwinter song', 'Play air\nguitar'],

@@ -1,6 +1,6 @@
 import {
   createOval,
-  createPolygon,
+  createScallops,
   createSymmetricBlob,
   drawDetail,
   drawLine,
@@ -36,13 +36,7 @@ function drawToadstool(): Part {
     drawShape(createSymmetricBlob('0,-56 32,-46 53,-20 52,-3 28,2 0,3'), 'red'),
     spots.map(([x, y, radius]) => drawDetail(createOval(x, y, radius, radius * 0.88))),
     drawMotifFace(0, 17, 0.8),
-    drawShape(
-      createPolygon(
-        '-44,62 -42,52 -34,56 -27,47 -20,56 -11,51 0,57 11,51 20,56 27,47 34,56 42,52 44,62',
-        1,
-      ),
-      'lime',
-    ),
+    drawShape(createScallops('-44,65 -28,55 0,54 28,55 44,65', 7, 0.4), 'lime'),
   ];
 }
 
@@ -50,7 +44,7 @@ export const NATURE_MOTIF: Motif = {
   title: 'Woodland',
   name: 'toadstool',
   tokenName: 'leaves',
-  coloringTip: 'Color the toadstool’s cap and leave its spots white.',
+  coloringTip: 'Leave the spots on the toadstool’s cap white.',
   action: 'curl up small and grow like a toadstool',
   destination: 'Mossy Hollow',
   dares: ['Sway like\na pine tree', 'Drift like\na leaf', 'Grow like\na toadstool'],

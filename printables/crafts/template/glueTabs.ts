@@ -8,14 +8,14 @@ import {
   transformPart,
 } from '@/printables/kit';
 
-import { drawFold } from '../drawing/layout';
+import { drawFold, drawRule } from '../drawing/layout';
 import { drawLettering } from '../drawing/lettering';
 
 const TAB_DEPTH = 8;
 const TAB_TAPER = 5;
 
 /** A tab on the left of travel from `start` to `end`, which is outside a clockwise outline. */
-function createTab(start: Point, end: Point): { edge: Curve; marks: Part } {
+function createTab(start: Point, end: Point, isFlat: boolean): { edge: Curve; marks: Part } {
   const [deltaX, deltaY] = [end[0] - start[0], end[1] - start[1]];
   const length = Math.hypot(deltaX, deltaY);
   const taper = Math.min(TAB_TAPER, length / 6);
@@ -31,7 +31,7 @@ function createTab(start: Point, end: Point): { edge: Curve; marks: Part } {
     [length, 0],
   ]);
   const marks = [
-    drawFold([0, 0], [length, 0]),
+    isFlat ? drawRule(0, 0, length) : drawFold([0, 0], [length, 0]),
     drawLettering('Glue', {
       x: length / 2,
       y: -TAB_DEPTH / 2 + 0.2,
@@ -46,10 +46,11 @@ function createTab(start: Point, end: Point): { edge: Curve; marks: Part } {
 export function attachTabs(
   outline: Curve,
   tabEdges: readonly number[],
+  hasFlatTabs: boolean,
 ): { outline: Curve; marks: Part } {
   const edges = outline.segments.map((segment, index) =>
     tabEdges.includes(index)
-      ? createTab(segment[0], segment[3])
+      ? createTab(segment[0], segment[3], hasFlatTabs)
       : { edge: { segments: [segment] }, marks: undefined },
   );
   return {

@@ -33,8 +33,8 @@ export function drawPieceLabel(label: string, x: number, y: number): Part {
 }
 
 export function layOutPiece(piece: Piece): PieceLayout {
-  const { transform = {}, tabEdges = [], innerCuts = [] } = piece;
-  const tabbed = piece.outline && attachTabs(piece.outline, tabEdges);
+  const { transform = {}, tabEdges = [], hasFlatTabs = false, innerCuts = [] } = piece;
+  const tabbed = piece.outline && attachTabs(piece.outline, tabEdges, hasFlatTabs);
   const outline = tabbed && transformCurve(closeCurve(tabbed.outline), transform);
   const art = transformPart([piece.art, tabbed?.marks], transform);
   const bounds = getBounds(outline ? drawLine(outline) : art);

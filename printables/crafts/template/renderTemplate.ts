@@ -30,7 +30,9 @@ const BOLD_ART_PEN: Pen = {
   outlineWidth: 1.1,
   detailWidth: 0.75,
 };
-const CUT_LINE_WIDTHS: Record<AgeBand, number> = { '2–3': 0, '4–5': 1.6, '6–8': 1.2, '9–12': 1.1 };
+const CUT_PEN: Pen = { ...ART_PEN, detailWidth: 1.2 };
+const PRESCHOOL_ART_PEN: Pen = { ...ART_PEN, outlineWidth: 0.7, detailWidth: 0.5 };
+const PRESCHOOL_CUT_PEN: Pen = { ...ART_PEN, detailWidth: 1.8 };
 
 function paintKey(hasCuts: boolean, hasFolds: boolean, hasTabs: boolean, cutPen: Pen): string[] {
   const tabSample: Part = [
@@ -63,7 +65,8 @@ export function renderTemplate(title: string, pieces: readonly Piece[], ageBand:
   const hasCuts = cutMarks.length > 0;
   const hasFolds = artMarks.some((mark) => mark.kind === 'dashedLine');
   const hasTabs = pieces.some((piece) => piece.tabEdges);
-  const cutPen = { ...ART_PEN, detailWidth: CUT_LINE_WIDTHS[ageBand] };
+  const [artPen, cutPen] =
+    ageBand === '4–5' ? [PRESCHOOL_ART_PEN, PRESCHOOL_CUT_PEN] : [ART_PEN, CUT_PEN];
   const titleLabel = drawLabel(title, 1, FOOTER_BASELINE, {
     fontSize: 3.6,
     anchor: 'start',
@@ -71,7 +74,7 @@ export function renderTemplate(title: string, pieces: readonly Piece[], ageBand:
   });
 
   return createSvg(PAGE_CANVAS, [
-    paintPart(artMarks, hasCuts ? ART_PEN : BOLD_ART_PEN, 'pieces'),
+    paintPart(artMarks, hasCuts ? artPen : BOLD_ART_PEN, 'pieces'),
     hasCuts ? paintPart(cutMarks, cutPen, 'cut-lines') : '',
     paintPart(titleLabel, ART_PEN),
     ...paintKey(hasCuts, hasFolds, hasTabs, cutPen),
