@@ -20,9 +20,15 @@ import {
 } from '@/printables/kit';
 import type { PartContext } from '@/printables/parts/context';
 
+import { drawSnowfall } from './snowfall';
+
 // A backdrop is drawn in page millimeters. It overshoots the page, and the frame crops it.
 
-type DrawBackdrop = (horizonY: number, context: PartContext) => Part;
+type Backdrop = {
+  draw: (horizonY: number, context: PartContext) => Part;
+  /** Outdoors only: how far above the horizon the open sky begins. */
+  skylineHeight?: number;
+};
 
 const CENTER_X = PAGE_CANVAS.width / 2;
 const LEFT = -5;
@@ -138,34 +144,40 @@ function drawMountains(horizonY: number): Part {
 function drawPond(horizonY: number): Part {
   return [
     drawFarHill(horizonY),
-    drawShape(createScallops(createOval(74, 229, 76, 26), 15, 0.22)),
-    drawDetail(createOval(74, 229, 68, 20)),
-    ['108,228 116,220', '114,231 126,219'].map((knots) => drawLine(knots)),
+    drawShape(createScallops(createOval(76, 227, 68, 24), 15, 0.22)),
+    drawDetail(createOval(76, 227, 62, 18.5)),
+    ['112,226 118,220', '117,230 126,221'].map((knots) => drawLine(knots)),
   ];
 }
 
-function drawStreet(horizonY: number, { detailLevel }: PartContext): Part {
-  const sidewalk = createTube('-20,20 95,30 210,20', 10);
+function drawFrostedHills(horizonY: number, { detailLevel }: PartContext): Part {
+  const frostingEdge = createScallops('195,10 160,7 110,13 45,6 -5,15', 9, 0.4);
+  const candyRoad = createTube('-15,236 45,232 125,240 205,234', 24);
   return [
     drawFarHill(horizonY),
-    detailLevel > 0 &&
-      transformPart([drawDetail(sidewalk), drawStripes(sidewalk, 11)], { y: horizonY }),
+    drawLine(transformCurve(frostingEdge, { y: horizonY })),
+    detailLevel > 1 && [drawDetail(candyRoad), drawStripes(candyRoad, 19)],
   ];
 }
 
-function drawFrostedHills(horizonY: number): Part {
-  const frostingEdge = createScallops('195,10 160,7 110,13 45,6 -5,15', 9, 0.4);
-  return [drawHills(horizonY), drawLine(transformCurve(frostingEdge, { y: horizonY }))];
-}
-
-export const BACKDROPS = {
-  room: drawRoom,
-  table: drawTable,
-  hills: drawHills,
-  mountains: drawMountains,
-  pond: drawPond,
-  street: drawStreet,
-  frostedHills: drawFrostedHills,
-} satisfies Record<string, DrawBackdrop>;
+const BACKDROPS = {
+  room: { draw: drawRoom },
+  table: { draw: drawTable },
+  hills: { draw: drawHills, skylineHeight: 10 },
+  mountains: { draw: drawMountains, skylineHeight: 60 },
+  pond: { draw: drawPond, skylineHeight: 10 },
+  frostedHills: { draw: drawFrostedHills, skylineHeight: 10 },
+} satisfies Record<string, Backdrop>;
 
 export type BackdropName = keyof typeof BACKDROPS;
+
+export function drawBackdrop(
+  name: BackdropName,
+  horizonY: number,
+  parts: readonly Part[],
+  context: PartContext,
+): Part {
+  const { draw, skylineHeight }: Backdrop = BACKDROPS[name];
+  const isSnowing = skylineHeight !== undefined && context.detailLevel > 0;
+  return [isSnowing && drawSnowfall(horizonY - skylineHeight, parts), draw(horizonY, context)];
+}

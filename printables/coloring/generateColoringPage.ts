@@ -11,7 +11,7 @@ import {
 } from '@/printables/kit';
 import type { PartContext } from '@/printables/parts/context';
 
-import { BACKDROPS } from './backdrops';
+import { drawBackdrop } from './backdrops';
 import { type PartName, PARTS, SUBJECTS } from './catalog';
 import { paintFrame } from './frame';
 import type { Candidates } from './scene';
@@ -68,21 +68,19 @@ export function generateColoringPage({ theme, complexity, seed }: ColoringReques
   const pageOrientation = random.pickItem(PAGE_ORIENTATIONS);
 
   const usedNames = new Set<PartName>();
-  const groups = slots.map(([candidates, x, y, scale, orientation]) => {
+  const filledSlots = slots.map(([candidates, x, y, scale, orientation]) => {
     const name = pickPartName(random, candidates, usedNames);
     usedNames.add(name);
-    const part = transformPart(PARTS[name](context), { x, y, scale, ...orientation });
-    return paintPart(
-      transformPart(part, pageOrientation),
-      name in SUBJECTS ? subjectPen : pen,
-      name,
-    );
+    return { name, part: transformPart(PARTS[name](context), { x, y, scale, ...orientation }) };
   });
+  const parts = filledSlots.map(({ part }) => part);
+  const backdrop = drawBackdrop(scene.backdrop, horizonY, parts, context);
 
-  const backdrop = transformPart(BACKDROPS[scene.backdrop](horizonY, context), pageOrientation);
   return createSvg(PAGE_CANVAS, [
-    paintPart(backdrop, { ...pen, silhouetteWidth: 0 }),
-    ...groups,
+    paintPart(transformPart(backdrop, pageOrientation), { ...pen, silhouetteWidth: 0 }),
+    ...filledSlots.map(({ name, part }) =>
+      paintPart(transformPart(part, pageOrientation), name in SUBJECTS ? subjectPen : pen, name),
+    ),
     paintFrame(pen.silhouetteWidth),
   ]);
 }

@@ -84,13 +84,16 @@ export function drawElf({
   frontArms = [],
   toeSide,
   heldPart,
+  isPlain = false,
   ...headOptions
 }: ElfOptions = {}): Part {
   const arms = { left: drawArm('left', leftArm), right: drawArm('right', rightArm) };
-  const head = transformPart(drawElfHead(headOptions), { y: -NECK_TO_FACE_DISTANCE });
+  const head = transformPart(drawElfHead({ ...headOptions, isPlain }), {
+    y: -NECK_TO_FACE_DISTANCE,
+  });
   return [
-    drawLeg('left', leftLeg, toeSide ?? 'left'),
-    drawLeg('right', rightLeg, toeSide ?? 'right'),
+    drawLeg('left', leftLeg, toeSide ?? 'left', isPlain),
+    drawLeg('right', rightLeg, toeSide ?? 'right', isPlain),
     SIDES.filter((side) => !frontArms.includes(side)).map((side) => arms[side]),
     drawTunic(),
     transformPart(head, { y: NECK_Y, rotation: headTilt }),

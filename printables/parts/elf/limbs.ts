@@ -54,12 +54,12 @@ export function drawArm(side: Side, joints: Knots): Part {
   ];
 }
 
-export function drawLeg(side: Side, joints: Knots, toeSide: Side): Part {
+export function drawLeg(side: Side, joints: Knots, toeSide: Side, isPlain: boolean): Part {
   const stocking = createTube([[SIGNS[side] * 11, -48], ...parseKnots(joints)], 14, 12);
   const { x, y, rotation } = stocking.tip;
   return [
-    drawShape(stocking, 'cream'),
-    drawStripes(stocking, 4, 'red'),
+    drawShape(stocking, isPlain ? 'red' : 'cream'),
+    !isPlain && drawStripes(stocking, 4, 'red'),
     transformPart(drawElfShoe(), { x, y, rotation: rotation - 180, isFlipped: toeSide === 'left' }),
   ];
 }

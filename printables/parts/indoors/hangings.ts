@@ -26,7 +26,7 @@ import type { PartContext } from '../context';
 // An ornament is centered on its origin, within ±18, on a cord that runs off the top of the page.
 // A garland hangs from the top of the page and spans its width.
 
-const GARLAND_CORD = '-96,0 0,13 96,0';
+const GARLAND_CORD = '-88,3 0,13 88,3';
 const GARLAND_COLORS: readonly ColorRole[] = ['red', 'gold', 'green', 'blue'];
 
 function drawCord(): Part {
@@ -76,7 +76,7 @@ function drawGarland(itemCount: number, drawItem: (color: ColorRole, width: numb
     const color = getItem(GARLAND_COLORS, index % GARLAND_COLORS.length);
     return transformPart(drawItem(color, end[0] - start[0]), { x, y, rotation });
   });
-  return [drawLine(createPolyline(points)), items];
+  return [drawLine(createPolyline([[-98, 0], ...points, [98, 0]])), items];
 }
 
 export function drawBunting({ detailLevel }: PartContext): Part {

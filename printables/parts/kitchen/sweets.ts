@@ -145,6 +145,7 @@ export function drawGingerbreadHouse({ detailLevel }: PartContext): Part {
     [-18, 0, 18].map((x) => drawShape(createOval(x, -69, 6.5, 8), 'red')),
     drawShape(roof),
     detailLevel > 0 && drawLine(createScallops('31.6,-54 -31.6,-54', 5, 0.4)),
+    detailLevel > 1 && [-26, -13, 0, 13, 26].map((x) => drawDetail(createOval(x, -44, 3.3), 'red')),
     drawDoor(0, 17, 26),
     mirrorPart(drawDetail(createHeart(20, -19, 7), 'yellow')),
   ];

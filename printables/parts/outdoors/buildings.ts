@@ -107,11 +107,18 @@ export function drawTownhouse({ detailLevel }: PartContext): Part {
       drawDetail(createArch(10, -35, 12, 20), 'yellow'),
       detailLevel > 1 && drawLine('4,-44 16,-44'),
     ]),
+    detailLevel > 1 &&
+      [-10, -31].map((y) =>
+        drawLine([
+          [-22, y],
+          [22, y],
+        ]),
+      ),
     drawDoor(0, 18, 27),
   ];
 }
 
-export function drawClockTower(): Part {
+export function drawClockTower({ detailLevel }: PartContext): Part {
   return [
     drawShape(createBox(-19, -74, 38, 74, 1), 'sand'),
     drawShape(
@@ -122,6 +129,13 @@ export function drawClockTower(): Part {
       'snow',
     ),
     transformPart(drawClockFace(), { y: -51, scale: 0.84 }),
+    detailLevel > 1 &&
+      [-11, -22, -33].map((y) =>
+        drawLine([
+          [-19, y],
+          [19, y],
+        ]),
+      ),
     drawDoor(0, 19, 28),
   ];
 }

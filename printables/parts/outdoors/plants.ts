@@ -14,6 +14,7 @@ import {
   type Point,
 } from '@/printables/kit';
 
+import type { PartContext } from '../context';
 import { drawSnowDrift } from './snowDrift';
 
 type TreeTier = {
@@ -62,12 +63,13 @@ export function drawPine(): Part {
 }
 
 /** 78 tall, spanning x ±24. */
-export function drawSnowyFir(): Part {
+export function drawSnowyFir({ detailLevel }: PartContext): Part {
   const crown = createSymmetricBlob('0,-78! 12,-54 25,-19! 14,-14 0,-13');
   return [
     drawTrunk(),
     drawShape(crown, 'pine'),
     drawTrimmedLine(crown, createScallops('28,-35 -28,-35', 4, 0.4)),
+    detailLevel > 1 && [-13, 0, 13].map((x) => drawDetail(createOval(x, -22.5, 4.5), 'snow')),
 
     drawShape(
       joinCurves(

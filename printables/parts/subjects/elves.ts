@@ -28,7 +28,7 @@ function pickLook(context: PartContext): ElfHeadOptions {
     expression: pickExpression(context),
     hat: random.pickItem(['floppy', 'curly']),
     brim: random.pickItem(['fur', 'band']),
-    hair: random.pickItem(['swept', 'bob']),
+    hair: random.pickItem(detailLevel === 0 ? ['swept', 'parted'] : ['swept', 'parted', 'bob']),
     isPlain: detailLevel === 0,
   };
 }
@@ -56,7 +56,7 @@ export function drawElfWithCandyCane(context: PartContext): Part {
       headTilt: 4,
       heldPart: [
         drawShape(cane),
-        drawStripes(cane, 10, 'red', 0.015),
+        drawStripes(cane, context.detailLevel === 0 ? 6 : 10, 'red', 0.015),
         transformPart(drawElfMitten(), { x: -38, y: -60, rotation: -125, isFlipped: true }),
       ],
     }),

@@ -25,6 +25,10 @@ function drawIcing(): Part {
   return drawDetail(createTube('-11,1.5 -5.5,-1.5 0,1.5 5.5,-1.5 11,1.5', 5), 'white');
 }
 
+function drawRaisedWristIcing(): Part {
+  return transformPart(drawIcing(), { x: 50, y: -107, rotation: 62, scale: 0.95 });
+}
+
 function drawBody(): Part {
   const outline = createBlob(
     '0,-122 24,-114 44,-121 61,-124 68,-110 58,-96 34,-81! 37,-54 50,-25 46,-5 27,-1 13,-19 0,-33 ' +
@@ -32,7 +36,7 @@ function drawBody(): Part {
   );
   return [
     drawShape(outline, 'wood'),
-    transformPart(drawIcing(), { x: 50, y: -107, rotation: 62, scale: 0.95 }),
+    drawRaisedWristIcing(),
     transformPart(drawIcing(), { x: -51, y: -87, rotation: 68, scale: 0.95 }),
     mirrorPart(transformPart(drawIcing(), { x: 30, y: -23, rotation: -26, scale: 1.15 })),
   ];
@@ -52,16 +56,16 @@ function drawHead(context: PartContext): Part {
 function drawButtons({ random }: PartContext): Part {
   const createButton = random.pickItem([createOval, createHeart, createStar]);
   return [
-    drawDetail(createButton(0, -82, 8.5), 'green'),
-    drawDetail(createButton(0, -59, 8.5), 'red'),
+    drawDetail(createButton(0, -82, 7.5), 'green'),
+    drawDetail(createButton(0, -60, 7.5), 'red'),
   ];
 }
 
 function drawVest(): Part {
   return mirrorPart([
-    drawDetail(createBlob('10,-112! 26,-114! 27,-96 34,-80! 36,-55! 22,-52 13,-62'), 'green'),
-    drawDetail(createOval(24, -66, 4.5)),
-    drawDetail(createOval(21, -82, 4.5)),
+    drawDetail(createBlob('12,-112! 28,-114.6! 29,-96 33.6,-79! 37,-54! 22,-52 14,-62'), 'green'),
+    drawDetail(createOval(25, -64, 4.5)),
+    drawDetail(createOval(22, -80, 4.5)),
   ]);
 }
 
@@ -122,6 +126,16 @@ export function drawGingerbreadBaker(context: PartContext): Part {
   return transformPart(baker, { scale: 0.85 });
 }
 
+function drawCheeringTorso(): Part {
+  return [
+    drawShape(
+      createSymmetricBlob('0,-122 24,-114 44,-121 61,-124 68,-110 58,-96 34,-81! 36,-50! 0,-50!'),
+      'wood',
+    ),
+    mirrorPart(drawRaisedWristIcing()),
+  ];
+}
+
 export function drawGingerbreadInCocoa(context: PartContext): Part {
   const rim = createTube('-50,-76 50,-76', 12);
   const mug = createSymmetricBlob('0,-78! 52,-78! 51,-40 42,-14 26,-7! 0,-7!');
@@ -129,7 +143,7 @@ export function drawGingerbreadInCocoa(context: PartContext): Part {
   return [
     drawShape(createOval(0, -9, 64, 10), 'cream'),
     drawShape(createTube('46,-61 60,-62 66,-49 58,-34 42,-29', 10), 'red'),
-    transformPart([drawBody(), drawHeadWithBowTie(context)], { y: -24, scale: 0.88 }),
+    transformPart([drawCheeringTorso(), drawHeadWithBowTie(context)], { y: -24, scale: 0.88 }),
     drawShape(createScallops(createOval(0, -80, 48, 9), 11, 0.4), 'cream'),
     drawShape(mug, 'red'),
     drawDetail(createMotif(0, -39, 20), 'cream'),

@@ -57,6 +57,7 @@ export function drawSmilingHouse(context: PartContext): Part {
     detailLevel > 0 && drawRoofLights(),
     drawDetail(createMotif(0, -133, 12), 'red'),
     transformPart(drawFace(pickExpression(context)), { y: -104, scale: 1.3 }),
+    detailLevel > 1 && drawDetail(createScallops('55,-61 -55,-61', 8, 0.7), 'green'),
     drawDoor(0, 30, 50),
     detailLevel > 0 && drawDetail(createOval(0, -35, 6), 'yellow'),
     mirrorPart([

@@ -10,6 +10,7 @@ import {
   drawLine,
   drawShape,
   mirrorPart,
+  parseKnots,
   type Part,
   transformPart,
 } from '@/printables/kit';
@@ -38,8 +39,12 @@ function drawFigure(context: PartContext): Part {
   const createButton = context.random.pickItem([createOval, createStar, createHeart]);
   return [
     drawShape(createSymmetricBlob('0,-72 40,-60 54,-30 40,-5 0,1'), 'snow'),
+    context.detailLevel > 1 &&
+      mirrorPart(
+        parseKnots('36,-33 24,-15').map(([x, y]) => drawDetail(createStar(x, y, 7.5, 6), 'ice')),
+      ),
     drawShape(createOval(0, -72, 42, 31), 'snow'),
-    [-71, -54, -29, -12].map((y) => drawDetail(createButton(-3, y, 6.5), 'charcoal')),
+    [-71, -54, -29, -12].map((y) => drawDetail(createButton(0, y, 6.5), 'charcoal')),
     transformPart(drawScarf(context, 27), { y: -91 }),
     transformPart(drawHead(context), { y: -129, rotation: -6 }),
   ];
@@ -57,8 +62,8 @@ export function drawSnowmanWithBroom(context: PartContext): Part {
     drawShape(createBox(-9, -109, 18, 9, 3), 'red'),
   ];
   return [
-    transformPart(broom, { x: 55, rotation: 2 }),
-    drawStickArm('30,-76 40,-76 48,-78'),
+    transformPart(broom, { x: 61, rotation: -1 }),
+    drawStickArm('30,-76 42,-76 51,-78'),
     transformPart(drawStickArm(RAISED_ARM), { isFlipped: true }),
     drawFigure(context),
   ];
