@@ -13,7 +13,7 @@ const POINTED_TOOL_MIN_AGE = 4;
 const SMALL_PARTS_MIN_AGE = HAZARD_RULES['small-parts'].minAge;
 
 /** Keyed by the words that a step uses for the material. */
-export const MATERIALS: Record<string, Material> = {
+const MATERIALS: Record<string, Material> = {
   crayons: { listing: 'Crayons' },
   'chunky crayons': { listing: 'Chunky crayons' },
   'white crayon': { listing: 'A white crayon' },

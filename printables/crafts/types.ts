@@ -60,7 +60,7 @@ export type TemplatePart = {
   playSteps?: readonly Step[];
 };
 
-export type CraftContext = { ageBand: AgeBand; motif: Motif; random: Random };
+type CraftContext = { ageBand: AgeBand; motif: Motif; random: Random };
 
 export type CraftDesign = {
   /** Stored with saved crafts, so it never changes. */

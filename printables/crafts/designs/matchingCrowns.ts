@@ -42,9 +42,9 @@ function createCrownOutline(
 function createBigCrown(motif: Motif): Panel {
   const art = [
     drawRule(-FRONT_LENGTH / 2, -7, FRONT_LENGTH),
-    drawCharacter(motif, 0, -32, 42),
+    drawCharacter(motif, 0, -28, 37),
     drawTokens(motif, '-95,-25 -48,-27 48,-27 95,-25', 26),
-    drawStars('-48,-53 48,-53 0,-65', 5.5),
+    drawStars('-48,-53 48,-53 0,-61', 5.5),
   ];
   return {
     outline: createCrownOutline(FRONT_LENGTH, 48, [64, 72, 82, 72, 64]),

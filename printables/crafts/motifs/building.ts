@@ -55,7 +55,7 @@ export const BUILDING_MOTIF: Motif = {
   coloringTip: 'Give every tool in the toolbox its own color.',
   action: 'hammer like a builder with a toolbox',
   destination: 'Brick City',
-  dares: ['Hammer a\ntiny nail', 'Swing like\na crane', 'Topple like\na tower'],
+  dares: ['Hammer a\npretend nail', 'Swing like\na crane', 'Topple like\na tower'],
   fortunes: ['You will\nbuild a\ncastle', 'Your tower\nwill never\nfall'],
   secretMessage: 'BUILD ME\nA TALL\nTOWER',
   backgroundColor: 'ice',

@@ -15,12 +15,12 @@ import type { Panel } from '../types';
 export type Vector = readonly [x: number, y: number, z: number];
 
 export const RIGHT: Vector = [1, 0, 0];
-export const DOWN: Vector = [0, 1, 0];
+const DOWN: Vector = [0, 1, 0];
 export const AWAY: Vector = [0, 0, 1];
 export const NEARER: Vector = [0, 0, -1];
 
 /** An oblique view from the upper right, in which a surface that faces the viewer is undistorted. */
-export function projectPoint([x, y, z]: Vector): Point {
+function projectPoint([x, y, z]: Vector): Point {
   return [x + z * 0.52, y - z * 0.34];
 }
 
