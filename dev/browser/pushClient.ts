@@ -1,11 +1,20 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import axios, { isAxiosError } from 'axios';
 
 import type { DevicePlatform, NotificationMessage } from '@/services/device/platform';
+import { createPreferences } from '@/services/preferences';
 
 type Push = NotificationMessage & { id: number };
 
 const POLL_INTERVAL_MS = 2_000;
 const REQUEST_TIMEOUT_MS = 10_000;
+
+/** A real gateway stops when the app clears its push token. The local one has no token. */
+async function areNotificationsEnabled(): Promise<boolean> {
+  const preferences = createPreferences(AsyncStorage);
+  await preferences.restorePreferences();
+  return preferences.store.getState().areNotificationsEnabled;
+}
 
 /** The client half of the local push gateway: shows what the dev server recorded for this user. */
 export function startPushClient({
@@ -26,7 +35,9 @@ export function startPushClient({
 
     // The first response holds the pushes from before this page load or sign-in.
     if (lastId === null) return;
-    for (const push of data.pushes) await notifications.showNotification(push);
+    for (const push of data.pushes) {
+      if (await areNotificationsEnabled()) await notifications.showNotification(push);
+    }
   }
 
   async function pollServer(): Promise<void> {

@@ -17,6 +17,10 @@ import { createTokenStore } from './tokenStore';
 function readApiUrl(): string {
   const apiUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
   if (typeof apiUrl !== 'string') throw new Error('The app config has no extra.apiUrl.');
+  // Both systems block http in a release build, which would look like being offline forever.
+  if (!__DEV__ && !apiUrl.startsWith('https://')) {
+    throw new Error('A release build needs an https API_URL.');
+  }
   return apiUrl;
 }
 
