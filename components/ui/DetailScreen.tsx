@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
   },
   side: { flexDirection: 'row', minWidth: SIDE_MIN_WIDTH, minHeight: MIN_TOUCH_SIZE },
   actions: { justifyContent: 'flex-end', gap: SPACE.sm },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

@@ -1,8 +1,7 @@
 import { useId, useLayoutEffect } from 'react';
 import { Keyboard } from 'react-native';
 
-import type { SheetContent } from './overlay/sheetStore';
-import { useSheetStore } from './overlay/SheetStoreProvider';
+import { useSheetStore, type SheetContent } from './overlay/sheetStore';
 
 type SheetProps = SheetContent & { isOpen: boolean };
 

@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Tone } from '@/constants/palette';
 import { RADII } from '@/constants/radii';
 import { SPACE } from '@/constants/spacing';
+import { FIXED_LAYOUT_MAX_FONT_SCALE } from '@/constants/typeScale';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Card } from './Card';
@@ -44,7 +45,9 @@ export function Tile({
       <Card aria-label={accessibleName} onPress={onPress} style={styles.card}>
         <View style={[styles.picture, pictureStyle]}>{picture}</View>
         <View style={styles.caption}>
-          <Text variant="bodyStrong">{title}</Text>
+          <Text variant="bodyStrong" maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}>
+            {title}
+          </Text>
           {subtitle ? (
             <Text variant="caption" tone="muted">
               {subtitle}

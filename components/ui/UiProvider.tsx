@@ -1,14 +1,13 @@
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ConfirmProvider } from './overlay/ConfirmProvider';
-import { SheetStoreProvider } from './overlay/SheetStoreProvider';
 import { ToastHost } from './overlay/ToastHost';
+import { SheetHost } from './SheetHost';
 import { ThemeProvider, type ThemeProviderProps } from './ThemeProvider';
 
 /**
- * Mount it above the NavigationContainer, and SheetHost below, so that sheet content sees both
- * the app's and the navigation contexts:
+ * Sheet content sees the contexts above its nearest SheetHost. The host here serves screens
+ * outside navigation, and each NavigationContainer mounts its own:
  *
  *     app providers > UiProvider > NavigationContainer > SheetHost > navigators
  */
@@ -17,10 +16,8 @@ export function UiProvider({ appearance, children }: ThemeProviderProps) {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeProvider appearance={appearance}>
-          <SheetStoreProvider>
-            <ConfirmProvider>{children}</ConfirmProvider>
-            <ToastHost />
-          </SheetStoreProvider>
+          <SheetHost>{children}</SheetHost>
+          <ToastHost />
         </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

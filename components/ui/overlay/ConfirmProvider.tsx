@@ -25,7 +25,7 @@ export function ConfirmProvider({ children }: ConfirmProviderProps) {
     [],
   );
 
-  // A request that is replaced before it is answered counts as declined.
+  // A request that is replaced or unmounted before it is answered counts as declined.
   useEffect(() => () => request?.resolve(false), [request]);
 
   function answerRequest(isConfirmed: boolean) {

@@ -15,8 +15,7 @@ import { createThemedStyles } from '@/hooks/useTheme';
 
 import { useAnnouncement } from '../useAnnouncement';
 import { SheetPanel } from './SheetPanel';
-import type { SheetEntry } from './sheetStore';
-import { useSheetStore } from './SheetStoreProvider';
+import { useSheetStore, type SheetEntry } from './sheetStore';
 
 type SheetDialogProps = { entry: SheetEntry; isActive: boolean };
 

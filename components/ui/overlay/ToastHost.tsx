@@ -6,36 +6,40 @@ import { DURATIONS_MS } from '@/constants/motion';
 import { SPACE } from '@/constants/spacing';
 
 import { useDockInset } from '../useDockInset';
-import { selectActiveKey } from './sheetStore';
-import { useSheetStore } from './SheetStoreProvider';
+
+type ToastHostState = { isActivated: boolean; position: 'top-center' | 'bottom-center' };
 
 const ANIMATION = {
   enter: FadeIn.duration(DURATIONS_MS.quick),
   exit: FadeOut.duration(DURATIONS_MS.quick),
 };
 
-const useIsActivated = create(() => false);
+const useToastHostState = create<ToastHostState>(() => ({
+  isActivated: false,
+  position: 'bottom-center',
+}));
 
 /** The host renders nothing before the first toast, which keeps the library out of start-up. */
 export function activateToastHost(): void {
-  useIsActivated.setState(true);
+  useToastHostState.setState({ isActivated: true });
+}
+
+export function setToastPosition(position: ToastHostState['position']): void {
+  useToastHostState.setState({ position });
 }
 
 export function ToastHost() {
-  const isActivated = useIsActivated();
+  const { isActivated, position } = useToastHostState();
   const dockInset = useDockInset();
-  const isSheetOpen = useSheetStore(selectActiveKey) !== undefined;
   if (!isActivated) return null;
 
   return (
     <Toaster
-      // At the bottom a toast would cover an open sheet's controls.
-      position={isSheetOpen ? 'top-center' : 'bottom-center'}
-      offset={isSheetOpen ? undefined : dockInset}
+      position={position}
+      offset={position === 'bottom-center' ? dockInset : undefined}
       animation={ANIMATION}
       gap={SPACE.sm}
       visibleToasts={2}
-      swipeToDismissDirection="left"
     />
   );
 }

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { createStore } from 'zustand';
+import { createContext, use, type ReactNode } from 'react';
+import { createStore, useStore, type StoreApi } from 'zustand';
 
 import type { ButtonAction } from '../Button';
 
@@ -19,7 +19,7 @@ export type SheetContent = {
 /** One presentation of a Sheet. It keeps its last content during the exit animation. */
 export type SheetEntry = { key: number; ownerId: string; isOpen: boolean; content: SheetContent };
 
-export type SheetState = {
+type SheetState = {
   entries: SheetEntry[];
   presentSheet: (ownerId: string, content: SheetContent) => void;
   dismissSheet: (ownerId: string) => void;
@@ -60,7 +60,10 @@ export function createSheetStore() {
   });
 }
 
-/** The key of the topmost open sheet, or undefined when none is open. */
-export function selectActiveKey({ entries }: SheetState): number | undefined {
-  return entries.filter((entry) => entry.isOpen).at(-1)?.key;
+export const SheetStoreContext = createContext<StoreApi<SheetState> | null>(null);
+
+export function useSheetStore<Selected>(selector: (state: SheetState) => Selected): Selected {
+  const store = use(SheetStoreContext);
+  if (!store) throw new Error('Sheet must be rendered inside a SheetHost.');
+  return useStore(store, selector);
 }

@@ -1,0 +1,120 @@
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+// Imported before the components, because it registers module mocks.
+import { renderUi } from './renderUi';
+
+import { Button } from '../Button';
+import { DetailScreen } from '../DetailScreen';
+import { SheetHost } from '../SheetHost';
+import { showToast } from '../showToast';
+import { UiProvider } from '../UiProvider';
+import { useConfirm } from '../useConfirm';
+import { useDiscardGuard } from '../useDiscardGuard';
+
+jest.useFakeTimers();
+
+async function pressButton(name: string) {
+  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
+}
+
+describe('useConfirm', () => {
+  function DeleteButton({ onAnswer }: { onAnswer: (isConfirmed: boolean) => void }) {
+    const confirm = useConfirm();
+    const options = { title: 'Delete this photo?', message: 'For good.', confirmLabel: 'Yes' };
+    return <Button label="Delete" onPress={() => void confirm(options).then(onAnswer)} />;
+  }
+
+  test.each([
+    ['Yes', true],
+    ['Cancel', false],
+  ])('pressing %s resolves to %s', async (buttonName, expected) => {
+    const onAnswer = jest.fn();
+    renderUi(<DeleteButton onAnswer={onAnswer} />);
+    await pressButton('Delete');
+    await pressButton(buttonName);
+    expect(onAnswer.mock.calls).toEqual([[expected]]);
+  });
+
+  test('the screen behind the question is hidden from screen readers', async () => {
+    renderUi(<DeleteButton onAnswer={jest.fn()} />);
+    await pressButton('Delete');
+    expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
+  });
+
+  test('replacing the host declines a pending question', async () => {
+    const onAnswer = jest.fn();
+    const createHost = (key: string) => (
+      <SheetHost key={key}>
+        <DeleteButton onAnswer={onAnswer} />
+      </SheetHost>
+    );
+    renderUi(createHost('member'));
+    await pressButton('Delete');
+    await screen.rerenderAsync(
+      <UiProvider appearance="dark">{createHost('signedOut')}</UiProvider>,
+    );
+    expect(onAnswer.mock.calls).toEqual([[false]]);
+    expect(screen.queryByText('For good.', { includeHiddenElements: true })).toBeNull();
+  });
+});
+
+describe('useDiscardGuard', () => {
+  const Stack = createNativeStackNavigator();
+  const navigationRef = createNavigationContainerRef();
+
+  function EditedForm() {
+    const leaveScreen = useDiscardGuard(true);
+    return (
+      <DetailScreen title="Editor">
+        <Button label="Save" onPress={() => leaveScreen()} />
+      </DetailScreen>
+    );
+  }
+
+  test.each([
+    [['Back', 'Keep editing'], 'Editor'],
+    [['Back', 'Discard'], 'Home'],
+    [['Save'], 'Home'],
+  ])('pressing %j in an edited form ends on %s', async (buttonNames, expectedRoute) => {
+    const initialState = { routes: [{ name: 'Home' }, { name: 'Editor' }] };
+    renderUi(
+      <NavigationContainer ref={navigationRef} initialState={initialState}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Home">{() => null}</Stack.Screen>
+          <Stack.Screen name="Editor" component={EditedForm} />
+        </Stack.Navigator>
+      </NavigationContainer>,
+    );
+    for (const name of buttonNames) await pressButton(name);
+    expect(navigationRef.getCurrentRoute()?.name).toBe(expectedRoute);
+  });
+});
+
+describe('showToast', () => {
+  test('pressing the action runs it and dismisses the toast', async () => {
+    const onPress = jest.fn();
+    renderUi(null);
+    act(() => showToast({ message: 'Days swapped', action: { label: 'Undo', onPress } }));
+    await pressButton('Undo');
+    expect(onPress).toHaveBeenCalledTimes(1);
+    expect(screen.queryByText('Days swapped')).toBeNull();
+  });
+
+  test('a repeated message is shown once', () => {
+    renderUi(null);
+    act(() => showToast({ message: 'Copied' }));
+    act(() => showToast({ message: 'Copied' }));
+    expect(screen.getAllByText('Copied')).toHaveLength(1);
+  });
+
+  test('a repeated message offers the latest action', async () => {
+    const onPress = jest.fn();
+    renderUi(null);
+    act(() => showToast({ message: 'Cleared', action: { label: 'Undo', onPress: jest.fn() } }));
+    act(() => showToast({ message: 'Cleared', action: { label: 'Undo', onPress } }));
+    await pressButton('Undo');
+    expect(onPress).toHaveBeenCalledTimes(1);
+  });
+});
