@@ -17,7 +17,9 @@ export function parseKnots(knots: Knots): readonly Knot[] {
     .trim()
     .split(/\s+/)
     .map((token) => {
-      const [x = NaN, y = NaN] = token.split(',').map(parseFloat);
+      const commaIndex = token.indexOf(',');
+      const x = parseFloat(token);
+      const y = commaIndex < 0 ? NaN : parseFloat(token.slice(commaIndex + 1));
       if (Number.isNaN(x + y)) throw new SyntaxError(`parseKnots: invalid knot "${token}"`);
       return [x, y, token.endsWith('!')];
     });
@@ -63,12 +65,16 @@ export function createStraightSegment(start: Point, end: Point): Segment {
   return [start, interpolatePoints(start, end, 1 / 3), interpolatePoints(start, end, 2 / 3), end];
 }
 
-export function evaluateSegment(segment: Segment, ratio: number): Point {
+function evaluateAxis(segment: Segment, ratio: number, axis: 0 | 1): number {
   const rest = 1 - ratio;
-  const evaluateAxis = (axis: 0 | 1) =>
+  return (
     rest * rest * (rest * segment[0][axis] + 3 * ratio * segment[1][axis]) +
-    ratio * ratio * (3 * rest * segment[2][axis] + ratio * segment[3][axis]);
-  return [evaluateAxis(0), evaluateAxis(1)];
+    ratio * ratio * (3 * rest * segment[2][axis] + ratio * segment[3][axis])
+  );
+}
+
+export function evaluateSegment(segment: Segment, ratio: number): Point {
+  return [evaluateAxis(segment, ratio, 0), evaluateAxis(segment, ratio, 1)];
 }
 
 export function mapCurve(curve: Curve, mapPoint: (point: Point) => Point): Curve {

@@ -79,13 +79,14 @@ export function drawLabel(
   return { kind: 'label', text, position: [x, y], fontSize, anchor, isBold, color };
 }
 
+function collectMarks(part: Part, marks: Mark[]): void {
+  if (!part) return;
+  if ('kind' in part) marks.push(part);
+  else for (const child of part) collectMarks(child, marks);
+}
+
 export function flattenPart(part: Part): Mark[] {
   const marks: Mark[] = [];
-  const collectMarks = (child: Part) => {
-    if (!child) return;
-    if ('kind' in child) marks.push(child);
-    else child.forEach(collectMarks);
-  };
-  collectMarks(part);
+  collectMarks(part, marks);
   return marks;
 }

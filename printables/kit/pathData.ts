@@ -17,22 +17,31 @@ function isSamePoint(first: Point, second: Point): boolean {
   return first[0] === second[0] && first[1] === second[1];
 }
 
+function isOnChord(point: Point, start: Point, end: Point): boolean {
+  const crossProduct =
+    (end[0] - start[0]) * (point[1] - start[1]) - (end[1] - start[1]) * (point[0] - start[0]);
+  return Math.abs(crossProduct) <= STRAIGHTNESS_TOLERANCE * getDistance(start, end);
+}
+
 function isStraight([start, startHandle, endHandle, end]: Segment): boolean {
-  const limit = STRAIGHTNESS_TOLERANCE * getDistance(start, end);
-  const isOnChord = (handle: Point) =>
-    Math.abs(
-      (end[0] - start[0]) * (handle[1] - start[1]) - (end[1] - start[1]) * (handle[0] - start[0]),
-    ) <= limit;
-  return isOnChord(startHandle) && isOnChord(endHandle);
+  return isOnChord(startHandle, start, end) && isOnChord(endHandle, start, end);
+}
+
+/** A minus sign also separates two operands, so a negative one needs no `separator`. */
+function formatOperand(stepCount: number, separator: string): string {
+  const magnitude = Math.abs(stepCount);
+  const tenths = magnitude % GRID_STEPS_PER_UNIT;
+  // Formatting the two integers is faster than formatting a fraction.
+  const units = (stepCount < 0 ? '-' : separator) + Math.floor(magnitude / GRID_STEPS_PER_UNIT);
+  return tenths === 0 ? units : `${units}.${tenths}`;
 }
 
 function formatCommand(command: string, origin: Point, points: readonly Point[]): string {
   let operands = '';
   for (const point of points) {
-    for (const axis of [0, 1] as const) {
-      const offset = (point[axis] - origin[axis]) / GRID_STEPS_PER_UNIT;
-      operands += offset < 0 || operands === '' ? offset : ` ${offset}`;
-    }
+    operands +=
+      formatOperand(point[0] - origin[0], operands === '' ? '' : ' ') +
+      formatOperand(point[1] - origin[1], ' ');
   }
   return command + operands;
 }

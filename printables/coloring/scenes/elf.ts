@@ -4,12 +4,12 @@ import { INDOOR, OUTDOOR, SKY } from './candidates';
 const LIVING_ROOM: Scene = {
   backdrop: 'room',
   simple: {
-    horizonY: 186,
+    horizonY: 190,
     slots: [
-      [INDOOR.ornaments, 24, 32, 1],
-      [INDOOR.centerpieces, 147, 195, 0.95],
-      [['wavingElf', 'elfWithGift'], 74, 250, 1.04],
-      [INDOOR.pets, 160, 254, 0.88],
+      [INDOOR.ornaments, 162, 29, 1],
+      [INDOOR.centerpieces, 158, 206, 0.86],
+      [['wavingElf', 'elfWithGift'], 73, 250, 1.04],
+      [INDOOR.pets, 163, 255, 0.76],
     ],
   },
   medium: {

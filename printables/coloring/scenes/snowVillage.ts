@@ -94,12 +94,12 @@ const MAIN_STREET: Scene = {
 const COZY_HOME: Scene = {
   backdrop: 'hills',
   simple: {
-    horizonY: 178,
+    horizonY: 150,
     slots: [
       [SKY.day, 29, 28, 1],
-      [OUTDOOR.trees, 155, 197, 1.14],
-      [['smilingHouse'], 75, 246, 1.02],
-      [['littleSnowman', 'penguin', 'puppy'], 161, 254, 0.86],
+      [OUTDOOR.trees, 162, 170, 0.9],
+      [['smilingHouse'], 73, 246, 1.02],
+      [['littleSnowman', 'penguin', 'puppy'], 161, 253, 0.88],
     ],
   },
   medium: {

@@ -97,7 +97,7 @@ export function drawShop({ detailLevel }: PartContext): Part {
 export function drawTownhouse({ detailLevel }: PartContext): Part {
   const roof = joinCurves(
     createArc('-27,-62 -27,-70 -14,-85 0,-100! 14,-85 27,-70 27,-62'),
-    createScallops('27,-62 0,-85! -27,-62', 6, 0.3),
+    createScallops('27,-62 13,-74 0,-82 -13,-74 -27,-62', 5, 0.3),
   );
   return [
     drawShape(createPolygon('-22,0 -22,-68 0,-92 22,-68 22,0', 1), 'pink'),

@@ -42,7 +42,7 @@ export function drawElfWithGift(context: PartContext): Part {
   return drawElf({
     ...pickLook(context),
     ...ELF_POSES.carry,
-    heldPart: [transformPart(drawWrappedBox(context, 64, 30), { y: -35 }), drawCarryingMittens()],
+    heldPart: [transformPart(drawWrappedBox(context, 64, 32), { y: -35 }), drawCarryingMittens()],
   });
 }
 

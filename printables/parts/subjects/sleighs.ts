@@ -15,7 +15,7 @@ import {
 } from '@/printables/kit';
 
 import type { PartContext } from '../context';
-import { drawToySack, drawWrappedBox } from '../indoors/gifts';
+import { drawWrappedBox } from '../indoors/gifts';
 import { drawBearRider, drawReindeerRider, drawSantaRider } from './riders';
 
 const TOP_EDGE = '-70,-92 -54,-86 -38,-70 -14,-63 24,-63 46,-68 62,-80';
@@ -32,13 +32,9 @@ function drawSideDecoration({ random, detailLevel }: PartContext): Part {
 }
 
 function drawCargo(context: PartContext): Part {
-  return context.random.pickItem([true, false])
-    ? transformPart(drawToySack(context), { x: -43, y: -72, scale: 1, rotation: -16 })
-    : transformPart(drawWrappedBox({ ...context, detailLevel: 0 }, 36, 52), {
-        x: -40,
-        y: -62,
-        rotation: -10,
-      });
+  // The rider hides part of the box, which would cut a paper pattern into slivers.
+  const box = drawWrappedBox({ ...context, detailLevel: 0 }, 38, 52);
+  return transformPart(box, { x: -37, y: -61, rotation: -16 });
 }
 
 /** Faces right and spans x ±80. */
