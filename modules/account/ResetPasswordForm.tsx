@@ -42,7 +42,7 @@ export function ResetPasswordForm({ email }: ResetPasswordFormProps) {
       <FormIntro
         scene="ideas"
         title="Check your e-mail"
-        message={`If ${email} has an account, its code is in that inbox.`}
+        message={`We’ve sent a code to ${email}, if it has an account.`}
       />
       <TextField
         control={control}

@@ -48,7 +48,7 @@ export function SignInForm() {
         <Button label="Sign in" isLoading={isSubmitting} onPress={submitForm} />
         <Button
           label="Create account"
-          variant="secondary"
+          variant="tinted"
           onPress={() => openScreen('CreateAccount')}
         />
         <Button

@@ -21,7 +21,7 @@ export function WelcomeHero() {
 
   return (
     <View style={styles.hero}>
-      <View>
+      <View style={styles.mascot}>
         <View style={styles.disc} />
         <Drawing svg={drawMascot('welcome')} width={size} height={size} />
       </View>
@@ -48,6 +48,7 @@ const useStyles = createThemedStyles(({ tones }) => ({
     gap: SPACE.xs,
     paddingVertical: SPACE.md,
   },
+  mascot: { marginBottom: SPACE.sm },
   disc: {
     position: 'absolute',
     inset: '4%',

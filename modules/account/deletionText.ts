@@ -12,7 +12,7 @@ export function describeFamilyDeletion({
   photos,
 }: Pick<FamilyData, 'family' | 'photos'>): string {
   const photoCount = formatCount(photos.length, 'photo');
-  return `“${family.name}” will be deleted for good, with every plan, saved craft and ${photoCount}.`;
+  return `“${family.name}” will be deleted for good, with ${photoCount} and all its plans and crafts.`;
 }
 
 /** Says what remains when `userId` leaves a family that has other members. */

@@ -33,7 +33,7 @@ export function FamilySection() {
         icon="smile"
         tone="gold"
         label="Children"
-        description={formatList(childNames) || 'Ages, pets and foods to avoid'}
+        description={formatList(childNames) || 'Ages, pets and foods'}
         onPress={() => navigation.navigate('Children')}
       />
     </SettingsGroup>

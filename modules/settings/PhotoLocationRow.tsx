@@ -29,7 +29,7 @@ export function PhotoLocationRow() {
       icon="map-pin"
       tone="gold"
       label="Save photo location"
-      description="Only for photos you take here"
+      description="For photos taken in Merrynook"
       isOn={savesPhotoLocation}
       onChange={(isOn) => void changeSetting(isOn)}
     />

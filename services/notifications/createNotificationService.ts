@@ -79,6 +79,7 @@ export function createNotificationService(dependencies: NotificationDependencies
       session.store.subscribe(handleSessionChange);
       preferences.store.subscribe(handlePreferenceChange);
       permissionTracker.permissionStore.subscribe((_status, previousStatus) => {
+        // The first status is read by the launch's own reconcile.
         if (previousStatus !== 'unknown') reconcileSoon();
       });
       AppState.addEventListener('change', (appState) => {

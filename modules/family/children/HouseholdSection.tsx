@@ -40,7 +40,7 @@ export function HouseholdSection() {
         icon="heart"
         tone="gold"
         label="We have pets"
-        description="Only scenes that are safe for them"
+        description="Only pet-safe scenes"
         isOn={hasPets}
         onChange={(isOn) => updateHousehold({ hasPets: isOn })}
       />

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -36,13 +37,12 @@ export function RemindersSection() {
     <>
       <SettingsGroup
         title="Reminders"
-        footnote="The time is shared by your family. The switches are for this phone."
+        footnote="Reminders come the night before. The time is your family’s, and the switches are for this phone."
       >
         <SettingsRow
           icon="clock"
           label="Reminder time"
           value={formatTime(reminderTime)}
-          description="The night before each morning"
           onPress={() => setIsTimeSheetOpen(true)}
         />
         <View>
@@ -50,21 +50,24 @@ export function RemindersSection() {
             icon="bell"
             tone="gold"
             label="Notifications"
-            description="Nightly reminders and family updates"
+            description="Reminders and family updates"
             isOn={isEnabled}
             isDisabled={permission === 'blocked'}
             onChange={(isOn) => void setNotificationsEnabled(isOn)}
           />
           {permission === 'blocked' && (
-            <View style={styles.banner}>
+            <View style={styles.explanation}>
               <Banner
                 tone="warning"
                 icon="bell-off"
                 message="Notifications for Merrynook are turned off in your phone’s settings, so it can’t remind you."
-                action={{
-                  label: 'Open settings',
-                  onPress: () => void platform.systemSettings.openSettings(),
-                }}
+              />
+              <Button
+                label="Open settings"
+                icon="external-link"
+                variant="tinted"
+                isCompact
+                onPress={() => void platform.systemSettings.openSettings()}
               />
             </View>
           )}
@@ -98,4 +101,4 @@ export function RemindersSection() {
   );
 }
 
-const styles = StyleSheet.create({ banner: { paddingBottom: SPACE.md } });
+const styles = StyleSheet.create({ explanation: { gap: SPACE.sm, paddingBottom: SPACE.md } });
