@@ -1,3 +1,6 @@
 import type { StackRoute } from '../navigation/stackRoute';
+import { PhotoPermissionScreen } from './PhotoPermissionScreen';
 
-export const ALBUM_ROUTES: StackRoute[] = [];
+export const ALBUM_ROUTES: StackRoute[] = [
+  { name: 'PhotoPermission', getComponent: () => PhotoPermissionScreen },
+];

@@ -1,5 +1,6 @@
 import { useSessionState } from '@/hooks/useSessionState';
 import { SyncAlerts } from '@/modules/account';
+import { PhotoImportHost } from '@/modules/album';
 import { ActivityToasts } from '@/modules/family';
 import { NotificationPrompt, NotificationRouter } from '@/modules/settings';
 import type { SessionState } from '@/services/session/sessionStore';
@@ -49,6 +50,7 @@ export function RootNavigator() {
           <ActivityToasts />
           <NotificationRouter />
           <NotificationPrompt />
+          <PhotoImportHost />
         </StackNavigator>
       );
   }

@@ -1,4 +1,3 @@
-import { createImageEncoder } from '@/services/device/imageEncoder';
 import { createLocationProvider } from '@/services/device/locationProvider';
 import { createPhotoPicker } from '@/services/device/photoPicker';
 import type { BackgroundRefresh, DevicePlatform } from '@/services/device/platform';
@@ -6,6 +5,7 @@ import type { BackgroundRefresh, DevicePlatform } from '@/services/device/platfo
 import { showDialog } from '../shell/shellStore';
 import { BrowserHtmlView } from './BrowserHtmlView';
 import { browserFileStore } from './fileStore';
+import { createBrowserImageEncoder } from './imageEncoder';
 import { createBrowserNotifications } from './notifications';
 import { requestPermission } from './permissions';
 import { browserPrinter } from './printer';
@@ -55,7 +55,7 @@ export function createBrowserPlatform(): DevicePlatform {
       ...createPhotoPicker(),
       requestCameraPermission: () => requestPermission('camera'),
     },
-    imageEncoder: createImageEncoder(),
+    imageEncoder: createBrowserImageEncoder(),
     location: createLocationProvider(),
     printer: browserPrinter,
     HtmlView: BrowserHtmlView,

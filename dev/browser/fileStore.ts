@@ -1,4 +1,4 @@
-import { clear, del, entries, set } from 'idb-keyval';
+import { del, entries, set } from 'idb-keyval';
 
 import type { FileStore } from '@/services/device/platform';
 
@@ -61,6 +61,9 @@ export const browserFileStore: FileStore = {
     (await loadStoredPhotos()).delete(name);
   },
 
+  // The object URL is never revoked, so it outlives the photo as a copy would.
+  copyPhoto: async (name) => browserFileStore.getPhotoUri(name),
+
   downloadFile: async ({ url, headers }) => URL.createObjectURL(await fetchBlob(url, headers)),
 
   async readBase64(uri) {
@@ -68,8 +71,7 @@ export const browserFileStore: FileStore = {
     return dataUrl.slice(dataUrl.indexOf(',') + 1);
   },
 
-  async clearAll() {
-    await clear();
-    (await loadStoredPhotos()).clear();
-  },
+  // The browser manages its own HTTP cache, and keeps downloads only in memory.
+  async cachePhoto() {},
+  async clearCaches() {},
 };

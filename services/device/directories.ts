@@ -17,9 +17,9 @@ export function getCacheDirectory(name: (typeof CACHE_DIRECTORY_NAMES)[number]):
   return new Directory(Paths.cache, name);
 }
 
-/** Every directory that may hold a family's photos or documents. */
-export function listDataDirectories(): Directory[] {
-  return [getPhotoDirectory(), ...CACHE_DIRECTORY_NAMES.map(getCacheDirectory)];
+/** Every cache directory that may hold a family's photos or documents. */
+export function listCacheDirectories(): Directory[] {
+  return CACHE_DIRECTORY_NAMES.map(getCacheDirectory);
 }
 
 export function ensureDirectory(directory: Directory): Directory {

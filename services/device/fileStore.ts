@@ -5,12 +5,22 @@ import {
   ensureDirectory,
   getCacheDirectory,
   getPhotoDirectory,
-  listDataDirectories,
+  listCacheDirectories,
 } from './directories';
 import type { FileStore } from './platform';
 
 function getPhotoFile(name: string): File {
   return new File(getPhotoDirectory(), name);
+}
+
+function getDownloadFile(fileName: string): File {
+  return new File(ensureDirectory(getCacheDirectory('downloads')), fileName);
+}
+
+async function copyToDownloads(source: File, fileName: string): Promise<string> {
+  const destination = getDownloadFile(fileName);
+  await source.copy(destination, { overwrite: true });
+  return destination.uri;
 }
 
 export function createFileStore(): FileStore {
@@ -44,16 +54,26 @@ export function createFileStore(): FileStore {
       if (file.exists) file.delete();
     },
 
-    async downloadFile({ url, headers, fileName }) {
-      const destination = new File(ensureDirectory(getCacheDirectory('downloads')), fileName);
+    async cachePhoto(name, cacheKeys) {
+      const { uri } = getPhotoFile(name);
+      await Promise.allSettled(cacheKeys.map((key) => Image.writeToCacheAsync(uri, key)));
+    },
+
+    copyPhoto: (name, fileName) => copyToDownloads(getPhotoFile(name), fileName),
+
+    async downloadFile({ url, headers, fileName, cacheKey }) {
+      const cachePath = await Image.getCachePathAsync(cacheKey);
+      if (cachePath) return copyToDownloads(new File(`file://${cachePath}`), fileName);
+
+      const destination = getDownloadFile(fileName);
       const file = await File.downloadFileAsync(url, destination, { headers, idempotent: true });
       return file.uri;
     },
 
     readBase64: async (uri) => new File(uri).base64(),
 
-    async clearAll() {
-      for (const directory of listDataDirectories()) {
+    async clearCaches() {
+      for (const directory of listCacheDirectories()) {
         if (directory.exists) directory.delete();
       }
       await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);

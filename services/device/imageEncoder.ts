@@ -1,7 +1,17 @@
 import { Mutex } from 'async-mutex';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import { Platform } from 'react-native';
 
 import type { EncodedImage, ImageEncoder, JpegOptions } from './platform';
+
+/**
+ * Android's JPEG encoder turns transparent pixels black, and the manipulator cannot fill them. A
+ * source that may have some keeps them as WebP, which the server flattens onto white.
+ */
+function getSaveFormat(sourceUri: string): SaveFormat {
+  const mayHaveAlpha = /\.(png|gif|webp)$/i.test(sourceUri);
+  return Platform.OS === 'android' && mayHaveAlpha ? SaveFormat.WEBP : SaveFormat.JPEG;
+}
 
 async function encodeJpeg(
   sourceUri: string,
@@ -20,7 +30,7 @@ async function encodeJpeg(
       resized = await context.renderAsync();
     }
     const { uri, width, height } = await (resized ?? original).saveAsync({
-      format: SaveFormat.JPEG,
+      format: getSaveFormat(sourceUri),
       compress: quality,
     });
     return { uri, width, height };

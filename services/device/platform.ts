@@ -42,7 +42,13 @@ export type TokenStore = {
 /** A file value for FormData: a descriptor in React Native, a Blob elsewhere. */
 export type UploadPart = Blob | { uri: string; name: string; type: string };
 
-export type DownloadRequest = { url: string; headers: Record<string, string>; fileName: string };
+export type DownloadRequest = {
+  url: string;
+  headers: Record<string, string>;
+  fileName: string;
+  /** If the image cache has this key, its file is copied instead, which works offline. */
+  cacheKey: string;
+};
 
 /**
  * Photos are durable JPEG files that await upload. Persist their names, never their URIs:
@@ -54,17 +60,21 @@ export type FileStore = {
   listPhotos(): Promise<string[]>;
   /** Resolves to the size in bytes, or null when the file does not exist. */
   getPhotoSize(name: string): Promise<number | null>;
-  /** A URI for display, sharing or readBase64, valid until the app exits. */
+  /** A URI for display, valid until the app exits. */
   getPhotoUri(name: string): string;
   createUploadPart(name: string): Promise<UploadPart>;
   /** Succeeds when the file does not exist. */
   deletePhoto(name: string): Promise<void>;
+  /** Copies a photo into the image cache, so that it still shows offline. Never rejects. */
+  cachePhoto(name: string, cacheKeys: string[]): Promise<void>;
+  /** Resolves to the URI of a copy named `fileName`, which outlives the photo's upload. */
+  copyPhoto(name: string, fileName: string): Promise<string>;
   /** Resolves to the URI of a cache file. Rejects when offline or on a non-2xx status. */
   downloadFile(request: DownloadRequest): Promise<string>;
   /** Resolves to the contents of a local file, without a `data:` prefix. */
   readBase64(uri: string): Promise<string>;
-  /** Deletes all photos, downloads, PDFs and cached images. */
-  clearAll(): Promise<void>;
+  /** Deletes downloads, PDFs, temporary files and cached images, but no durable photo. */
+  clearCaches(): Promise<void>;
 };
 
 /** The camera's wall-clock reading: `YYYY-MM-DD` and `HH:mm`, with no time zone. */
@@ -91,7 +101,8 @@ export type EncodedImage = { uri: string; width: number; height: number };
 export type ImageEncoder = {
   /**
    * Writes a temporary, upright JPEG without metadata, and never enlarges. Calls run one at a
-   * time to bound memory. Rejects when the source cannot be decoded.
+   * time to bound memory. Rejects when the source cannot be decoded. On Android, a source that may
+   * be transparent is written as WebP instead.
    */
   encodeJpeg(sourceUri: string, options: JpegOptions): Promise<EncodedImage>;
 };
@@ -127,7 +138,7 @@ export type HtmlViewProps = { html: string; accessibilityLabel: string };
 /** A call resolves when it is cancelled, and is ignored while the share sheet is open. */
 export type Sharing = {
   shareText(text: string): Promise<void>;
-  /** `uri` names a local JPEG: from FileStore.getPhotoUri or FileStore.downloadFile. */
+  /** `uri` names a local JPEG: from FileStore.copyPhoto or FileStore.downloadFile. */
   shareImage(uri: string): Promise<void>;
   sharePdf(pdf: PdfFile): Promise<void>;
 };

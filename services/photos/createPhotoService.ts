@@ -1,12 +1,108 @@
-import type { CoreServices } from '../coreServices';
+import { shallow } from 'zustand/vanilla/shallow';
 
-export function createPhotoService({ platform }: CoreServices) {
+import type { SessionState } from '../session/sessionStore';
+import type { PhotoDependencies } from './dependencies';
+import type { DayLink } from './importPhoto';
+import { createPhotoFiles } from './photoFiles';
+import {
+  createPhotoImporter,
+  type PhotoImporter,
+  type PhotoSource,
+  type PickerOutcome,
+} from './photoImporter';
+import { createPhotoStore, type ImportReport, type PhotoState } from './photoStore';
+import { isOffline } from './uploader';
+import { getUserFilePrefix, type PhotoOwner } from './uploadJournal';
+import { createUploadQueue, type CloseReason, type UploadQueue } from './uploadQueue';
+
+type OwnerContext = { queue: UploadQueue; importer: PhotoImporter };
+
+function selectOwner({ user, data }: SessionState): PhotoOwner | undefined {
+  return user && data ? { userId: user.id, familyId: data.family.id } : undefined;
+}
+
+/** Imports and uploads the photos of the signed-in user in their current family, and no others. */
+export function createPhotoService(dependencies: PhotoDependencies) {
+  const { session, platform } = dependencies;
+  const { files, crashReporter } = platform;
+  const store = createPhotoStore();
+  const reportError = (error: unknown) => crashReporter.reportError('sync-failure', error);
+  let current: OwnerContext | undefined;
+
+  function openContext(owner: PhotoOwner): void {
+    function publishState(changes: Partial<PhotoState>): void {
+      if (current?.queue === queue) store.setState(changes);
+    }
+
+    const queue = createUploadQueue(dependencies, owner, (photos) =>
+      publishState({ localPhotos: new Map(photos.map((photo) => [photo.id, photo])) }),
+    );
+    const importer = createPhotoImporter(dependencies, queue, {
+      onProgress: (importProgress) => publishState({ importProgress }),
+      onFinish: (report) =>
+        publishState({
+          importProgress: null,
+          importReports: [...store.getState().importReports, report],
+        }),
+    });
+    current = { queue, importer };
+    importer.recoverPendingPhotos().catch(reportError);
+  }
+
+  function closeContext(reason: CloseReason): void {
+    current?.queue.closeQueue(reason);
+    current = undefined;
+    store.setState(store.getInitialState());
+  }
+
+  async function flushUploads(): Promise<void> {
+    await current?.queue.processEntries().catch(reportError);
+  }
+
+  function handleSessionChange(state: SessionState, previous: SessionState): void {
+    const owner = selectOwner(state);
+    const hasNewOwner = !shallow(owner, current?.queue.owner);
+    const hasReconnected = isOffline(previous) && !isOffline(state);
+    if (hasNewOwner) closeContext('suspended');
+    if (hasNewOwner && owner) openContext(owner);
+    if (hasReconnected) current?.queue.clearBackoffs();
+    if (hasNewOwner || hasReconnected || state.data !== previous.data) void flushUploads();
+  }
+
   return {
+    store,
+    ...createPhotoFiles(dependencies, store),
+
     /** Called once, after the stored session has been restored. */
-    startUploads(): void {},
+    startUploads(): void {
+      session.store.subscribe(handleSessionChange);
+      handleSessionChange(session.store.getState(), session.store.getInitialState());
+    },
+
     /** Resolves when no upload can make progress. The background task awaits it. */
-    flushUploads: async (): Promise<void> => {},
-    /** Called on sign-out. */
-    deleteUserFiles: (_userId: string): Promise<void> => platform.files.clearAll(),
+    flushUploads,
+
+    /** Called on sign-out. A user whose session merely expired keeps their queued photos. */
+    async deleteUserFiles(userId: string): Promise<void> {
+      closeContext('signedOut');
+      for (const name of await files.listPhotos()) {
+        if (name.startsWith(getUserFilePrefix(userId))) await files.deletePhoto(name);
+      }
+      await files.clearCaches();
+    },
+
+    addPhotos: async (source: PhotoSource, dayLink: DayLink): Promise<PickerOutcome> =>
+      current?.importer.addPhotos(source, dayLink) ?? 'pickerFailed',
+
+    dismissImportReport: (report: ImportReport) =>
+      store.setState(({ importReports }) => ({
+        importReports: importReports.filter((other) => other !== report),
+      })),
+
+    /** Starts a failed upload's count again, or resubmits a rejected photo. */
+    retryPhoto: async (id: string) => current?.queue.retryPhoto(id).catch(reportError),
+
+    /** Deletes the file of a rejected photo, which has no record to delete. */
+    discardPhoto: async (id: string) => current?.queue.discardPhoto(id).catch(reportError),
   };
 }

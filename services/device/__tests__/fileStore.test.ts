@@ -4,7 +4,12 @@ import { Image } from 'expo-image';
 import { createFileStore } from '../fileStore';
 
 jest.mock('expo-image', () => ({
-  Image: { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() },
+  Image: {
+    clearMemoryCache: jest.fn(),
+    clearDiskCache: jest.fn(),
+    getCachePathAsync: jest.fn(),
+    writeToCacheAsync: jest.fn(),
+  },
 }));
 
 const files = createFileStore();
@@ -17,7 +22,8 @@ function writePickedFile(contents = 'jpeg') {
 }
 
 afterEach(async () => {
-  await files.clearAll();
+  for (const name of await files.listPhotos()) await files.deletePhoto(name);
+  await files.clearCaches();
   jest.clearAllMocks();
 });
 
@@ -67,19 +73,46 @@ test('a download sends its headers and may overwrite an earlier one', async () =
   const url = 'https://api.example.com/media/1';
   const headers = { Authorization: 'Bearer secret' };
 
-  const uri = await files.downloadFile({ url, headers, fileName: '1.jpg' });
+  const uri = await files.downloadFile({ url, headers, fileName: '1.jpg', cacheKey: '/media/1' });
 
   expect(downloadSpy).toHaveBeenCalledWith(url, expect.any(File), { headers, idempotent: true });
   expect(uri).toBe(`${Paths.cache.uri}downloads/1.jpg`);
 });
 
-test('clearing removes photos, picker leftovers and cached images', async () => {
+test('an image that is already cached is copied instead of downloaded', async () => {
+  const cachePath = writePickedFile('cached').replace('file://', '');
+  jest.mocked(Image.getCachePathAsync).mockResolvedValueOnce(cachePath);
+
+  const uri = await files.downloadFile({
+    url: '',
+    headers: {},
+    fileName: '1.jpg',
+    cacheKey: '/media/1',
+  });
+
+  expect(await files.readBase64(uri)).toBe(btoa('cached'));
+});
+
+test('a copy of a photo outlives the photo', async () => {
+  await files.importPhoto(writePickedFile(), 'a.jpg');
+  const uri = await files.copyPhoto('a.jpg', 'Photo.jpg');
+  await files.deletePhoto('a.jpg');
+  expect(await files.readBase64(uri)).toBe(btoa('jpeg'));
+});
+
+test('caching a photo succeeds even if the image cache cannot be written', async () => {
+  jest.mocked(Image.writeToCacheAsync).mockRejectedValueOnce(new Error('Disk full'));
+  await files.cachePhoto('a.jpg', ['/media/1']);
+  expect(Image.writeToCacheAsync).toHaveBeenCalledWith(files.getPhotoUri('a.jpg'), '/media/1');
+});
+
+test('clearing removes picker leftovers and cached images, and keeps photos', async () => {
   await files.importPhoto(writePickedFile(), 'a.jpg');
   const leftoverUri = writePickedFile();
 
-  await files.clearAll();
+  await files.clearCaches();
 
-  expect(await files.listPhotos()).toEqual([]);
+  expect(await files.listPhotos()).toEqual(['a.jpg']);
   expect(new File(leftoverUri).exists).toBe(false);
   expect(Image.clearDiskCache).toHaveBeenCalled();
 });

@@ -1,10 +1,11 @@
 import { ImageManipulator } from 'expo-image-manipulator';
+import { Platform } from 'react-native';
 
 import { createImageEncoder } from '../imageEncoder';
 
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', WEBP: 'webp' },
 }));
 
 const encoder = createImageEncoder();
@@ -41,6 +42,13 @@ test('a small image is re-encoded without being enlarged', async () => {
   await encodeSource();
   expect(context.resize).not.toHaveBeenCalled();
   expect(image.saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.8 });
+});
+
+test('a PNG keeps its transparency on Android, where JPEG would turn it black', async () => {
+  const { image } = mockSource(40, 30);
+  await encoder.encodeJpeg('file:///a.PNG', { maxEdge: 2048, quality: 0.8 });
+  const format = Platform.OS === 'android' ? 'webp' : 'jpeg';
+  expect(image.saveAsync).toHaveBeenCalledWith({ format, compress: 0.8 });
 });
 
 test('native memory is released when saving fails', async () => {

@@ -1,0 +1,9 @@
+import type { CoreServices } from '../coreServices';
+import type { DevicePlatform } from '../device/platform';
+
+export type PhotoDependencies = Pick<CoreServices, 'storage' | 'session' | 'preferences'> & {
+  platform: Pick<
+    DevicePlatform,
+    'files' | 'photoPicker' | 'imageEncoder' | 'location' | 'crashReporter'
+  >;
+};
