@@ -17,17 +17,20 @@ type ArtworkLoaderOptions = {
 /** Downloads each saved item's SVG once and keeps it. Plan edits never wait for these requests. */
 export function createArtworkLoader({ replica, backend, runTransaction }: ArtworkLoaderOptions) {
   const prefetchMutex = new Mutex();
+  let hasStorageFailed = false;
 
   async function downloadArtwork(kind: SavedItemKind, id: string): Promise<Result<Artwork>> {
     const response = await backend.getArtwork(replica.familyId, kind, id);
     if (!response.ok) return response;
     const write = await runTransaction(() => replica.storeArtwork(id, response.value));
-    return write.ok ? response : write;
+    hasStorageFailed = !write.ok;
+    return response;
   }
 
   async function downloadMissingArtwork(): Promise<void> {
     for (const { kind, id } of replica.listMissingArtwork()) {
-      if (!(await downloadArtwork(kind, id)).ok) return;
+      // On a full disk, every poll would otherwise download the same artwork again.
+      if (hasStorageFailed || !(await downloadArtwork(kind, id)).ok) return;
     }
   }
 
