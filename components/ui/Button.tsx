@@ -90,7 +90,7 @@ const useStyles = createThemedStyles(({ tones }) => ({
     borderColor: 'transparent',
   },
   compact: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACE.md },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   primary: { backgroundColor: tones.pine.fill },
   secondary: { backgroundColor: tones.neutral.tint, borderColor: tones.neutral.border },
   tinted: { backgroundColor: tones.pine.tint, borderColor: tones.pine.border },

@@ -34,5 +34,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.sm,
     borderWidth: 1,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

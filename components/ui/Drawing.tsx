@@ -25,10 +25,17 @@ function getAspectRatio(svg: string): number {
   return width && height ? width / height : 1;
 }
 
+/** SvgXml would forward `data-part` as `dataPart`, a prop that no element accepts. */
+function removeDataAttributes(svg: string): string {
+  return svg.replace(/ data-[\w-]+="[^"]*"/g, '');
+}
+
 function getSize({ svg, width, height }: DrawingProps): ViewStyle {
   if (width !== undefined && height !== undefined) return { width, height };
   const aspectRatio = getAspectRatio(svg);
-  return height === undefined ? { width: width ?? '100%', aspectRatio } : { height, aspectRatio };
+  return height === undefined
+    ? { width: width ?? '100%', aspectRatio }
+    : { height, aspectRatio, alignSelf: 'center' };
 }
 
 export const Drawing = memo(function Drawing(props: DrawingProps) {
@@ -45,7 +52,10 @@ export const Drawing = memo(function Drawing(props: DrawingProps) {
       style={[styles.frame, getSize(props), style]}
     >
       <View style={StyleSheet.absoluteFill}>
-        <SvgXml xml={svg} override={{ width: '100%', height: '100%', preserveAspectRatio }} />
+        <SvgXml
+          xml={removeDataAttributes(svg)}
+          override={{ width: '100%', height: '100%', preserveAspectRatio }}
+        />
       </View>
     </View>
   );

@@ -64,6 +64,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     gap: SPACE.sm,
     minHeight: MIN_TOUCH_SIZE - SPACE.xs,
     paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
     borderRadius: RADII.control,
     borderWidth: 1,
     borderColor: colors.border,
@@ -75,5 +76,5 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     // Thickens the outline without a layout shift, so that selection does not rely on color alone.
     boxShadow: `inset 0 0 0 1px ${tones.pine.text}`,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 }));

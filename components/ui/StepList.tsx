@@ -35,5 +35,5 @@ const useStyles = createThemedStyles(({ tones }) => ({
     borderRadius: RADII.full,
     backgroundColor: tones.pine.tint,
   },
-  text: { flex: 1, paddingTop: 3 },
+  text: { flex: 1, minWidth: 0, paddingTop: 3 },
 }));
