@@ -112,6 +112,13 @@ export const DOCUMENT_CASES: DocumentCase[] = [
     expectedTexts: [LARGEST_FAMILY.elfName, ...LONGEST_TITLES, ...LONGEST_ELF_NOTES.slice(2)],
   },
   {
+    name: 'one note card',
+    buildDocument: (setup) =>
+      buildNoteCardsDocument({ ...TYPICAL_FAMILY, plans: TYPICAL_PLANS.slice(0, 1) }, setup),
+    expectedPageCount: 1,
+    expectedTexts: ['Boo, Mia! I am in a sock!'],
+  },
+  {
     name: 'a season of note cards',
     buildDocument: (setup) =>
       buildNoteCardsDocument({ ...TYPICAL_FAMILY, plans: TYPICAL_PLANS }, setup),

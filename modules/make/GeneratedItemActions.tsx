@@ -1,0 +1,57 @@
+import { useRef } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { DocumentButtons } from '@/components/documents';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { useDispatch } from '@/components/useDispatch';
+import type { Operation } from '@/domain/operations';
+import type { DocumentBuilder } from '@/services/documents/exportDocument';
+import { createId } from '@/services/ids';
+
+export type GeneratedItemActionsProps = {
+  isSaved: boolean;
+  createSaveOperation: (id: string) => Operation;
+  buildDocument: DocumentBuilder;
+  onRegenerate: () => void;
+};
+
+export function GeneratedItemActions({
+  isSaved,
+  createSaveOperation,
+  buildDocument,
+  onRegenerate,
+}: GeneratedItemActionsProps) {
+  const dispatch = useDispatch();
+  const isSavingRef = useRef(false);
+  // The button confirms the save by itself, since a toast would cover Regenerate.
+  useAnnouncement(isSaved ? 'Saved' : undefined);
+
+  async function saveItem() {
+    if (isSavingRef.current) return;
+    isSavingRef.current = true;
+    await dispatch(createSaveOperation(createId()));
+    isSavingRef.current = false;
+  }
+
+  return (
+    <>
+      <ButtonRow>
+        <Button label="Regenerate" icon="refresh-cw" variant="secondary" onPress={onRegenerate} />
+        <Button
+          label={isSaved ? 'Saved' : 'Save'}
+          icon={isSaved ? 'check' : 'bookmark'}
+          variant="tinted"
+          isDisabled={isSaved}
+          onPress={saveItem}
+          style={styles.saveButton}
+        />
+      </ButtonRow>
+      <DocumentButtons buildDocument={buildDocument} />
+    </>
+  );
+}
+
+// About the width of Regenerate, which aligns the two rows and keeps them still after a save.
+const styles = StyleSheet.create({ saveButton: { minWidth: 134 } });

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { FieldFrame } from '@/components/ui/FieldFrame';
+import { SingleChoiceChips } from '@/components/ui/SingleChoiceChips';
+import { SPACE } from '@/constants/spacing';
+import { COLORING_THEMES, COMPLEXITIES, type Complexity } from '@/domain/enums';
+import type { ColoringPage } from '@/domain/records';
+import { createSeed } from '@/services/ids';
+
+import { GeneratorCard } from '../GeneratorCard';
+import { COMPLEXITY_LABELS } from '../labels';
+import { ThemeTile } from './ThemeTile';
+
+export type ColoringChoices = Pick<ColoringPage, 'theme' | 'complexity'>;
+
+type ColoringFormProps = { choices: ColoringChoices; onChange: (choices: ColoringChoices) => void };
+
+const COMPLEXITY_HINTS: Record<Complexity, string> = {
+  simple: 'Big shapes and bold lines for little hands.',
+  medium: 'A full scene with plenty of room for crayons.',
+  detailed: 'Lots to color for a long, quiet afternoon.',
+};
+
+export function ColoringForm({ choices, onChange }: ColoringFormProps) {
+  const navigation = useNavigation();
+
+  function openPage() {
+    navigation.navigate('GeneratedColoringPage', { ...choices, seed: createSeed() });
+  }
+
+  return (
+    <GeneratorCard onGenerate={openPage}>
+      <FieldFrame label="Theme">
+        <View role="radiogroup" aria-label="Theme" style={styles.tiles}>
+          {COLORING_THEMES.map((theme) => (
+            <ThemeTile
+              key={theme}
+              theme={theme}
+              isSelected={theme === choices.theme}
+              onPress={() => onChange({ ...choices, theme })}
+            />
+          ))}
+        </View>
+      </FieldFrame>
+      <SingleChoiceChips
+        label="Complexity"
+        hint={COMPLEXITY_HINTS[choices.complexity]}
+        options={COMPLEXITIES.map((value) => ({ value, label: COMPLEXITY_LABELS[value] }))}
+        value={choices.complexity}
+        onChange={(complexity) => onChange({ ...choices, complexity })}
+      />
+    </GeneratorCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+});

@@ -1,0 +1,69 @@
+import { View } from 'react-native';
+
+import { Drawing } from '@/components/ui/Drawing';
+import { Icon } from '@/components/ui/Icon';
+import { SpringPressable } from '@/components/ui/SpringPressable';
+import { Text } from '@/components/ui/Text';
+import { RADII } from '@/constants/radii';
+import { SPACE } from '@/constants/spacing';
+import { FIXED_LAYOUT_MAX_FONT_SCALE } from '@/constants/typeScale';
+import type { ColoringTheme } from '@/domain/enums';
+import { createThemedStyles } from '@/hooks/useTheme';
+import { drawThemeTile } from '@/printables/coloring';
+
+import { THEME_LABELS } from '../labels';
+
+type ThemeTileProps = { theme: ColoringTheme; isSelected: boolean; onPress: () => void };
+
+const DRAWING_HEIGHT = 84;
+
+export function ThemeTile({ theme, isSelected, onPress }: ThemeTileProps) {
+  const styles = useStyles();
+
+  return (
+    <SpringPressable
+      role="radio"
+      aria-label={THEME_LABELS[theme]}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.tile, isSelected && styles.selected]}
+    >
+      <Drawing svg={drawThemeTile(theme)} width="100%" height={DRAWING_HEIGHT} />
+      <Text
+        variant="label"
+        tone={isSelected ? 'pine' : 'default'}
+        isCentered
+        maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
+      >
+        {THEME_LABELS[theme]}
+      </Text>
+      {isSelected && (
+        <View style={styles.checkmark}>
+          <Icon name="check" size={12} tone="onFill" />
+        </View>
+      )}
+    </SpringPressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, tones }) => ({
+  tile: {
+    flexGrow: 1,
+    flexBasis: '30%',
+    gap: SPACE.xs,
+    padding: SPACE.sm,
+    borderRadius: RADII.card,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    backgroundColor: colors.inset,
+  },
+  selected: { borderColor: tones.pine.text, backgroundColor: tones.pine.tint },
+  checkmark: {
+    position: 'absolute',
+    top: SPACE.xs,
+    right: SPACE.xs,
+    padding: SPACE.xs,
+    borderRadius: RADII.full,
+    backgroundColor: tones.pine.fill,
+  },
+}));

@@ -1,0 +1,50 @@
+import { View } from 'react-native';
+
+import { Drawing } from '@/components/ui/Drawing';
+import { Text } from '@/components/ui/Text';
+import { RADII } from '@/constants/radii';
+import { SPACE } from '@/constants/spacing';
+import type { Craft } from '@/domain/records';
+import { formatList } from '@/domain/text';
+import { createThemedStyles } from '@/hooks/useTheme';
+import { drawMascot } from '@/printables/mascot';
+
+type CraftSummaryProps = Pick<Craft, 'ageBand' | 'interests'> & {
+  childName: string | undefined;
+  /** Leaves room for Generate above the dock when the longer form opens by default. */
+  isCompact: boolean;
+};
+
+const MASCOT_SIZE = 88;
+const COMPACT_MASCOT_SIZE = 64;
+
+export function CraftSummary({ childName, ageBand, interests, isCompact }: CraftSummaryProps) {
+  const styles = useStyles();
+  const subject = interests.length > 0 ? `loves ${formatList(interests)}` : 'surprise theme';
+
+  return (
+    <View style={styles.summary}>
+      <Drawing svg={drawMascot('make')} width={isCompact ? COMPACT_MASCOT_SIZE : MASCOT_SIZE} />
+      <View style={styles.texts}>
+        <Text variant="heading" headingLevel={2} numberOfLines={3}>
+          {childName ? `A craft for ${childName}` : 'Craft time'}
+        </Text>
+        <Text variant="small" tone="muted">
+          Ages {ageBand} · {subject}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ tones }) => ({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    padding: SPACE.md,
+    borderRadius: RADII.card,
+    backgroundColor: tones.pine.tint,
+  },
+  texts: { flex: 1, gap: SPACE.xs },
+}));

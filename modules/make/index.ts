@@ -1,0 +1,12 @@
+export { ColoringPageView } from './coloring/ColoringPageView';
+export { useGeneratedColoringPage } from './coloring/useGeneratedColoringPage';
+export { CraftDetails } from './crafts/CraftDetails';
+export { useGeneratedCraft } from './crafts/useGeneratedCraft';
+export { GeneratedItemActions } from './GeneratedItemActions';
+export { Generators } from './Generators';
+export { formatColoringTitle } from './labels';
+export { RecentSavedItems } from './saved/RecentSavedItems';
+export { SavedColoringPage } from './saved/SavedColoringPage';
+export { SavedCraft } from './saved/SavedCraft';
+export { SavedItemList } from './saved/SavedItemList';
+export { isCraft } from './saved/savedItems';
