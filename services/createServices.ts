@@ -1,5 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import { createHttpBackend } from './backend/httpBackend';
 import { createCatalog } from './catalog';
 import type { CoreServices } from './coreServices';
@@ -13,7 +11,7 @@ import { createSession } from './session/createSession';
 export type Services = ReturnType<typeof createServices>;
 
 export function createServices(platform: DevicePlatform) {
-  const storage = AsyncStorage;
+  const { storage } = platform;
   const preferences = createPreferences(storage);
   const catalog = createCatalog(storage);
   const session = createSession({

@@ -11,6 +11,7 @@ import { requestPermission } from './permissions';
 import { browserPrinter } from './printer';
 import { startPushClient } from './pushClient';
 import { browserSharing } from './sharing';
+import { browserStorage } from './storage';
 import { browserTokenStore } from './tokenStore';
 
 const BACKGROUND_REFRESH_INTERVAL_MS = 60_000;
@@ -49,6 +50,7 @@ export function createBrowserPlatform(): DevicePlatform {
 
   const platform: DevicePlatform = {
     apiUrl: readApiUrl(),
+    storage: browserStorage,
     tokenStore: browserTokenStore,
     files: browserFileStore,
     photoPicker: {

@@ -1,8 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import axios, { isAxiosError } from 'axios';
 
 import type { DevicePlatform, NotificationMessage } from '@/services/device/platform';
 import { createPreferences } from '@/services/preferences';
+
+import { browserStorage } from './storage';
 
 type Push = NotificationMessage & { id: number };
 
@@ -11,7 +12,7 @@ const REQUEST_TIMEOUT_MS = 10_000;
 
 /** A real gateway stops when the app clears its push token. The local one has no token. */
 async function areNotificationsEnabled(): Promise<boolean> {
-  const preferences = createPreferences(AsyncStorage);
+  const preferences = createPreferences(browserStorage);
   await preferences.restorePreferences();
   return preferences.store.getState().areNotificationsEnabled;
 }

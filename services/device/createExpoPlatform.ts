@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 
 import { createBackgroundRefresh } from './backgroundRefresh';
@@ -33,6 +34,7 @@ export function createExpoPlatform(): DevicePlatform {
 
   return {
     apiUrl: readApiUrl(),
+    storage: AsyncStorage,
     tokenStore: createTokenStore(),
     files: createFileStore(),
     photoPicker: createPhotoPicker(),

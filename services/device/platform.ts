@@ -3,6 +3,8 @@ import type { ComponentType } from 'react';
 import type { PaperSize } from '@/domain/enums';
 import type { PushGateway } from '@/domain/push';
 
+import type { KeyValueStorage } from '../storage/keyValueStorage';
+
 /**
  * Everything that the app needs from the operating system. An entry point builds one
  * DevicePlatform and passes it to createApp; no other code imports these native modules.
@@ -10,6 +12,7 @@ import type { PushGateway } from '@/domain/push';
 export type DevicePlatform = {
   /** Base URL of the API, without a trailing slash. */
   apiUrl: string;
+  storage: KeyValueStorage;
   tokenStore: TokenStore;
   files: FileStore;
   photoPicker: PhotoPicker;

@@ -58,6 +58,7 @@ export async function planDay(session: Session, date: string): Promise<string> {
 function createFakePlatform(scheduled: Map<string, ScheduledNotification>) {
   let storedToken: string | null = null;
   return {
+    storage: AsyncStorage,
     tokenStore: {
       readToken: jest.fn(async () => storedToken),
       writeToken: async (token: string) => void (storedToken = token),

@@ -10,7 +10,7 @@ const MACOS_PATHS = [
 
 function listCandidatePaths(): string[] {
   if (process.env.CHROMIUM_PATH) return [process.env.CHROMIUM_PATH];
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const commandPaths = COMMAND_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   );
