@@ -9,6 +9,17 @@ type AgeRange = Pick<CatalogIdea, 'minAge' | 'maxAge'>;
 
 export const ALL_AGES: AgeRange = { minAge: 0, maxAge: 99 };
 
+/** An idea of one's own needs only a title. */
+export const IDEA_DEFAULTS: Omit<Idea, 'id' | 'familyId' | 'createdAt' | 'title'> = {
+  ...ALL_AGES,
+  category: 'silly',
+  props: [],
+  steps: [],
+  elfNote: '',
+  mess: 'low',
+  minutes: 5,
+};
+
 /** A family's own idea has no hazard tags, so the household settings never remove it. */
 export function toCatalogIdea(idea: Idea): CatalogIdea {
   return { ...idea, room: '', isPetSafe: true, allergens: [], occasion: 'any' };

@@ -1,3 +1,8 @@
 import type { StackRoute } from '../navigation/stackRoute';
+import { IdeaDetailScreen } from './IdeaDetailScreen';
+import { IdeaEditorScreen } from './IdeaEditorScreen';
 
-export const IDEAS_ROUTES: StackRoute[] = [];
+export const IDEAS_ROUTES: StackRoute[] = [
+  { name: 'IdeaDetail', getComponent: () => IdeaDetailScreen },
+  { name: 'IdeaEditor', getComponent: () => IdeaEditorScreen },
+];

@@ -1,1 +1,1 @@
-export type IdeasRouteParams = { IdeaDetail: { ideaId: string } };
+export type IdeasRouteParams = { IdeaDetail: { ideaId: string }; IdeaEditor: { ideaId?: string } };

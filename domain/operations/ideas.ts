@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { createFieldRejection } from '../errors';
 import { findById } from '../familyData';
 import { idSchema } from '../fields';
-import { ALL_AGES } from '../ideas';
+import { IDEA_DEFAULTS } from '../ideas';
 import { ideaFields } from '../inputs';
 import type { Idea } from '../records';
 import { defineOperation, type Effect } from './definition';
@@ -24,14 +24,14 @@ export const createIdea = defineOperation({
   schema: z.object({
     id: idSchema,
     title: ideaFields.title,
-    category: ideaFields.category.default('silly'),
-    minAge: ideaFields.minAge.default(ALL_AGES.minAge),
-    maxAge: ideaFields.maxAge.default(ALL_AGES.maxAge),
-    props: ideaFields.props.default([]),
-    steps: ideaFields.steps.default([]),
-    elfNote: ideaFields.elfNote.default(''),
-    mess: ideaFields.mess.default('low'),
-    minutes: ideaFields.minutes.default(5),
+    category: ideaFields.category.default(IDEA_DEFAULTS.category),
+    minAge: ideaFields.minAge.default(IDEA_DEFAULTS.minAge),
+    maxAge: ideaFields.maxAge.default(IDEA_DEFAULTS.maxAge),
+    props: ideaFields.props.default(IDEA_DEFAULTS.props),
+    steps: ideaFields.steps.default(IDEA_DEFAULTS.steps),
+    elfNote: ideaFields.elfNote.default(IDEA_DEFAULTS.elfNote),
+    mess: ideaFields.mess.default(IDEA_DEFAULTS.mess),
+    minutes: ideaFields.minutes.default(IDEA_DEFAULTS.minutes),
   }),
   getScope: ({ id }) => getCreationScope('ideas', id),
   apply(input, context) {

@@ -1,0 +1,76 @@
+import { StyleSheet } from 'react-native';
+
+import { SPACE } from '@/constants/spacing';
+import { formatDate, type CalendarDate } from '@/domain/dates';
+import { findPlanOnDate } from '@/domain/familyData';
+import { listSeasonDates } from '@/domain/season';
+import { getDayStatus } from '@/domain/status';
+import { useFamilyData } from '@/hooks/useFamilyData';
+import { useToday } from '@/hooks/useToday';
+
+import { Chip } from './ui/Chip';
+import { RowContent } from './ui/RowContent';
+import { Sheet } from './ui/Sheet';
+import { SheetList } from './ui/SheetList';
+import { SpringPressable } from './ui/SpringPressable';
+
+type DayOptionsProps = {
+  onPick: (date: CalendarDate) => void;
+  isDateDisabled?: (date: CalendarDate) => boolean;
+};
+
+type DayPickerSheetProps = DayOptionsProps & {
+  isOpen: boolean;
+  title: string;
+  onClose: () => void;
+};
+
+function DayOptions({ onPick, isDateDisabled }: DayOptionsProps) {
+  const today = useToday();
+  const plans = useFamilyData((data) => data.dayPlans);
+  const dates = listSeasonDates(useFamilyData((data) => data.family));
+  const upcomingFirst = [
+    ...dates.filter((date) => date >= today),
+    ...dates.filter((date) => date < today),
+  ];
+
+  function renderDay({ item: date }: { item: CalendarDate }) {
+    const plan = findPlanOnDate(plans, date);
+    const label = formatDate(date, 'long');
+    const isDone = getDayStatus(plan, today) === 'done';
+    return (
+      <SpringPressable
+        aria-label={`${label}, ${plan?.spotTitle ?? 'Free'}`}
+        isDisabled={isDateDisabled?.(date)}
+        onPress={() => onPick(date)}
+        style={styles.row}
+      >
+        <RowContent label={label} description={plan?.spotTitle} />
+        {isDone && <Chip label="Done" icon="check" />}
+        {!isDone && date < today && <Chip label="Past" />}
+        {!plan && <Chip label="Free" tone="pine" />}
+      </SpringPressable>
+    );
+  }
+
+  return <SheetList data={upcomingFirst} keyExtractor={(date) => date} renderItem={renderDay} />;
+}
+
+/** Lists the season's days with what each holds. Picking a day does not close the sheet. */
+export function DayPickerSheet({ isOpen, title, onClose, ...optionsProps }: DayPickerSheetProps) {
+  return (
+    <Sheet
+      isOpen={isOpen}
+      title={title}
+      subtitle="Choose the morning your elf is found."
+      onClose={onClose}
+      isScrollable={false}
+    >
+      <DayOptions {...optionsProps} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingVertical: SPACE.md },
+});

@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+
+import { IdeaPicture } from '@/components/IdeaPicture';
+import { Banner } from '@/components/ui/Banner';
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { Text } from '@/components/ui/Text';
+import { SPACE } from '@/constants/spacing';
+import { getYear } from '@/domain/dates';
+import { formatAgeRange, type CatalogIdea } from '@/domain/ideas';
+import { useFamilyData } from '@/hooks/useFamilyData';
+import { useToday } from '@/hooks/useToday';
+
+import { getKindLabel, getOptionLabel, MESS_OPTIONS } from '../labels';
+import { PlannedBadge } from '../PlannedBadge';
+import { listWarnings } from './warnings';
+
+type IdeaOverviewProps = { idea: CatalogIdea };
+
+export function IdeaOverview({ idea }: IdeaOverviewProps) {
+  const children = useFamilyData((data) => data.children);
+  const household = useFamilyData((data) => data.family.household);
+  const warnings = listWarnings(idea, children, household, getYear(useToday()));
+
+  return (
+    <>
+      <IdeaPicture ideaId={idea.id} />
+      <View style={styles.summary}>
+        <Text variant="title" headingLevel={2}>
+          {idea.title}
+        </Text>
+        <ChipRow style={styles.tags}>
+          <Chip label={getKindLabel(idea)} tone="pine" />
+          <Chip label={`${idea.minutes} min`} icon="clock" />
+          <Chip label={formatAgeRange(idea)} icon="smile" />
+          <Chip label={getOptionLabel(MESS_OPTIONS, idea.mess)} icon="wind" />
+          {idea.room !== '' && <Chip label={idea.room} icon="map-pin" />}
+          <PlannedBadge ideaId={idea.id} />
+        </ChipRow>
+      </View>
+      {warnings.length > 0 && (
+        <Banner tone="warning" title="Take care" message={warnings.join('\n')} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { gap: SPACE.sm }, tags: { rowGap: SPACE.sm } });

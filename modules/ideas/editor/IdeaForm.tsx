@@ -1,0 +1,86 @@
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { FormError } from '@/components/FormError';
+import { SingleChoiceChips } from '@/components/ui/SingleChoiceChips';
+import { TextField } from '@/components/ui/TextField';
+import { TextListField } from '@/components/ui/TextListField';
+import { SPACE } from '@/constants/spacing';
+import { MAX_COUNT, MAX_LENGTH } from '@/domain/limits';
+
+import { CATEGORY_OPTIONS, MESS_OPTIONS } from '../labels';
+import type { IdeaEditor } from './useIdeaEditor';
+
+type IdeaFormProps = Pick<IdeaEditor, 'form'>;
+
+const NUMBER_FIELDS = [
+  { name: 'minutes', label: 'Minutes', placeholder: undefined },
+  { name: 'minAge', label: 'From age', placeholder: 'Any' },
+  { name: 'maxAge', label: 'Up to age', placeholder: 'Any' },
+] as const;
+
+export function IdeaForm({ form: { control } }: IdeaFormProps) {
+  const { field: category } = useController({ control, name: 'category' });
+  const { field: mess } = useController({ control, name: 'mess' });
+
+  return (
+    <>
+      <FormError control={control} />
+      <TextField
+        control={control}
+        name="title"
+        label="Title"
+        hint="A title is all it needs."
+        placeholder="Camping in the fruit bowl"
+      />
+      <SingleChoiceChips
+        label="Category"
+        options={CATEGORY_OPTIONS}
+        value={category.value}
+        onChange={category.onChange}
+      />
+      <TextListField
+        control={control}
+        name="steps"
+        label="Setup"
+        itemLabel="Step"
+        maxCount={MAX_COUNT.steps}
+        multiline
+      />
+      <TextListField
+        control={control}
+        name="props"
+        label="Props"
+        itemLabel="Prop"
+        maxCount={MAX_COUNT.props}
+      />
+      <TextField
+        control={control}
+        name="elfNote"
+        label="Elf note"
+        hint="Write {children} or {elf} and the names are filled in."
+        maxLength={MAX_LENGTH.elfNote}
+        hasCounter
+        multiline
+      />
+      <SingleChoiceChips
+        label="Mess level"
+        options={MESS_OPTIONS}
+        value={mess.value}
+        onChange={mess.onChange}
+      />
+      <View style={styles.numbers}>
+        {NUMBER_FIELDS.map((field) => (
+          <View key={field.name} style={styles.number}>
+            <TextField control={control} {...field} inputMode="numeric" />
+          </View>
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  numbers: { flexDirection: 'row', gap: SPACE.md },
+  number: { flex: 1 },
+});

@@ -1,0 +1,9 @@
+export { AddToDayButton } from './detail/AddToDayButton';
+export { ExclusionSwitch } from './detail/ExclusionSwitch';
+export { IdeaInstructions } from './detail/IdeaInstructions';
+export { IdeaOverview } from './detail/IdeaOverview';
+export { IdeaForm } from './editor/IdeaForm';
+export { useIdeaEditor } from './editor/useIdeaEditor';
+export { FavoriteButton } from './FavoriteButton';
+export { IdeaList } from './list/IdeaList';
+export { IdeaPickerSheet } from './list/IdeaPickerSheet';

@@ -1,0 +1,63 @@
+import { useWindowDimensions, View } from 'react-native';
+
+import { IdeaPicture } from '@/components/IdeaPicture';
+import { SpringPressable } from '@/components/ui/SpringPressable';
+import { Text } from '@/components/ui/Text';
+import { RADII } from '@/constants/radii';
+import { SPACE } from '@/constants/spacing';
+import { formatAgeRange, type CatalogIdea } from '@/domain/ideas';
+import { createThemedStyles } from '@/hooks/useTheme';
+
+import { FavoriteButton } from '../FavoriteButton';
+import { getKindLabel } from '../labels';
+import { PlannedBadge } from '../PlannedBadge';
+
+type IdeaRowProps = { idea: CatalogIdea; onPress: (idea: CatalogIdea) => void };
+
+const MAX_PICTURE_SIZE = 112;
+const PICTURE_SHARE_OF_WIDTH = 0.27;
+
+export function IdeaRow({ idea, onPress }: IdeaRowProps) {
+  const styles = useStyles();
+  const pictureSize = Math.min(
+    MAX_PICTURE_SIZE,
+    Math.round(useWindowDimensions().width * PICTURE_SHARE_OF_WIDTH),
+  );
+
+  return (
+    <View style={styles.card}>
+      <SpringPressable onPress={() => onPress(idea)} style={styles.body}>
+        <IdeaPicture ideaId={idea.id} width={pictureSize} height={pictureSize} />
+        <View style={styles.texts}>
+          <Text variant="eyebrow" tone="pine">
+            {idea.familyId === null ? getKindLabel(idea) : `Ours · ${getKindLabel(idea)}`}
+          </Text>
+          <Text variant="bodyStrong" numberOfLines={3}>
+            {idea.title}
+          </Text>
+          <Text
+            variant="small"
+            tone="muted"
+          >{`${idea.minutes} min · ${formatAgeRange(idea)}`}</Text>
+          <PlannedBadge ideaId={idea.id} />
+        </View>
+      </SpringPressable>
+      <FavoriteButton ideaId={idea.id} label={`Favorite ${idea.title}`} variant="plain" />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: SPACE.md,
+    padding: SPACE.sm,
+    borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  texts: { flex: 1, gap: 2 },
+}));
