@@ -1,10 +1,28 @@
 import { TabHeaderActions } from '@/components/TabHeaderActions';
 import { TabScreen } from '@/components/ui/TabScreen';
+import { formatDate } from '@/domain/dates';
+import { useFamilyData } from '@/hooks/useFamilyData';
+import { DayList, SeasonProgress, TonightSection, useSeasonDays } from '@/modules/planner';
 
 export function PlannerScreen() {
+  const days = useSeasonDays();
+  const subtitle = useFamilyData(
+    ({ family }) =>
+      `${family.elfName} · ${formatDate(family.seasonStart, 'short')} – ${formatDate(family.seasonEnd, 'full')}`,
+  );
+
   return (
-    <TabScreen eyebrow="Merrynook" title="Planner" actions={<TabHeaderActions />}>
-      {null}
+    <TabScreen
+      eyebrow="Merrynook"
+      title="Planner"
+      subtitle={subtitle}
+      actions={<TabHeaderActions />}
+      isScrollable={false}
+    >
+      <DayList days={days}>
+        <TonightSection days={days} />
+        <SeasonProgress days={days} />
+      </DayList>
     </TabScreen>
   );
 }

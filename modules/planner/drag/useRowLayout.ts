@@ -1,0 +1,30 @@
+import { useRef } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
+
+import type { RowLayout } from './rowLayout';
+
+const UNMEASURED_LAYOUT: RowLayout = { firstRowTop: 0, rowHeights: [] };
+
+/** Collects layout events into a shared value. Rows differ in height, so each one is measured. */
+export function useRowLayout() {
+  const rowLayout = useSharedValue(UNMEASURED_LAYOUT);
+  // On a phone, reading a shared value from the JavaScript thread blocks on the UI thread.
+  const latestLayoutRef = useRef(UNMEASURED_LAYOUT);
+
+  function updateLayout(changes: Partial<RowLayout>) {
+    latestLayoutRef.current = { ...latestLayoutRef.current, ...changes };
+    rowLayout.set(latestLayoutRef.current);
+  }
+
+  function setFirstRowTop(firstRowTop: number) {
+    updateLayout({ firstRowTop });
+  }
+
+  function setRowHeight(index: number, height: number) {
+    const rowHeights = [...latestLayoutRef.current.rowHeights];
+    rowHeights[index] = height;
+    updateLayout({ rowHeights });
+  }
+
+  return { rowLayout, setFirstRowTop, setRowHeight };
+}

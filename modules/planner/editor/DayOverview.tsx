@@ -1,0 +1,53 @@
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { IdeaPicture } from '@/components/IdeaPicture';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { Text } from '@/components/ui/Text';
+import { SPACE } from '@/constants/spacing';
+import { addDays, formatDate } from '@/domain/dates';
+import { getDayStatus, listStatusTransitions } from '@/domain/status';
+import { useToday } from '@/hooks/useToday';
+
+import { StatusButtons } from '../actions/StatusButtons';
+import { STATUS_APPEARANCE } from '../statusAppearance';
+import type { DayEditor } from './useDayEditor';
+
+type DayOverviewProps = { editor: DayEditor };
+
+const PICTURE_SIZE = 88;
+
+/** The day's picture, morning and status. A status move is saved at once. */
+export function DayOverview({ editor: { date, form, currentPlan } }: DayOverviewProps) {
+  const today = useToday();
+  const ideaId = useWatch({ control: form.control, name: 'ideaId' });
+
+  return (
+    <Card role="group" aria-label="Status" style={styles.card}>
+      <View style={styles.row}>
+        <IdeaPicture ideaId={ideaId} width={PICTURE_SIZE} height={PICTURE_SIZE} />
+        <View style={styles.texts}>
+          <Chip {...STATUS_APPEARANCE[getDayStatus(currentPlan, today)]} />
+          <Text variant="bodyStrong">Morning of {formatDate(date, 'full')}</Text>
+          <Text variant="small" tone="muted">
+            Set up the night of {formatDate(addDays(date, -1), 'medium')}
+          </Text>
+        </View>
+      </View>
+      {currentPlan && (
+        <StatusButtons
+          planId={currentPlan.id}
+          statuses={listStatusTransitions(currentPlan, today)}
+          isCompact
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.md, padding: SPACE.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  texts: { flex: 1, gap: 2 },
+});

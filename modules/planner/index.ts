@@ -1,0 +1,11 @@
+export { DayList } from './days/DayList';
+export { SeasonProgress } from './days/SeasonProgress';
+export { useSeasonDays } from './days/useSeasonDays';
+export { DayActions } from './editor/DayActions';
+export { DayOverview } from './editor/DayOverview';
+export { NightAssignment } from './editor/NightAssignment';
+export { OutOfSeasonPanel } from './editor/OutOfSeasonPanel';
+export { PlanFields } from './editor/PlanFields';
+export { SaveFooter } from './editor/SaveFooter';
+export { useDayEditor } from './editor/useDayEditor';
+export { TonightSection } from './tonight/TonightSection';
