@@ -132,13 +132,17 @@ function drawMountain(x: number, y: number, scale: number): Part {
   return transformPart([drawShape(peak), drawTrimmedLine(peak, snowLine)], { x, y, scale });
 }
 
-function drawMountains(horizonY: number): Part {
-  return [
-    drawMountain(96, horizonY, 0.78),
-    drawMountain(30, horizonY, 0.95),
-    drawMountain(160, horizonY, 0.9),
-    drawHills(horizonY),
-  ];
+function drawMountains(horizonY: number, { detailLevel }: PartContext): Part {
+  // A simple page's subject is tall enough to cut a middle peak into slivers.
+  const peaks =
+    detailLevel === 0
+      ? [drawMountain(20, horizonY, 0.72), drawMountain(170, horizonY, 0.72)]
+      : [
+          drawMountain(96, horizonY, 0.78),
+          drawMountain(30, horizonY, 0.95),
+          drawMountain(160, horizonY, 0.9),
+        ];
+  return [peaks, drawHills(horizonY)];
 }
 
 function drawPond(horizonY: number): Part {

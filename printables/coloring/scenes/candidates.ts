@@ -19,7 +19,7 @@ export const OUTDOOR = {
   polarHomes: ['cottage', 'cabin', 'igloo'],
   towers: ['townhouse', 'clockTower'],
   posts: ['lamppost', 'signpost', 'mailbox', 'birdhouse'],
-  polarPosts: ['signpost', 'mailbox', 'candyCane'],
+  polarPosts: ['signpost', 'mailbox', 'lamppost'],
   animals: ['bunny', 'fox', 'owl'],
   friends: ['penguin', 'bunny', 'fox', 'littleSnowman'],
   neighbors: ['penguin', 'puppy', 'cat', 'bunny'],
