@@ -153,6 +153,14 @@ describe('family quotas', () => {
 });
 
 describe('request bodies', () => {
+  test('a long run of combining marks is rejected before it is normalized', async () => {
+    const { body } = await logIn('jo@example.com', 'a' + '\u0301\u0323'.repeat(251));
+    expect(body.error).toEqual({
+      code: 'invalid_input',
+      message: 'That request couldn’t be read.',
+    });
+  });
+
   test.each([
     [MAX_JSON_BYTES, 200],
     [MAX_JSON_BYTES + 1, 413],

@@ -111,6 +111,15 @@ describe('an accepted upload', () => {
     expect(headers.get('Cache-Control')).toMatch(/^private/);
   });
 
+  test('gives an uncached JSON error when its download fails', async () => {
+    const { mediaId } = await addUploadedPhoto(owner);
+    const response = await owner.sendRequest('GET', `/media/${mediaId}`, undefined, {
+      'If-Match': '"a"',
+    });
+    expect(response.body).toHaveProperty('error');
+    expect(response.headers.get('Cache-Control')).toBe('no-store');
+  });
+
   test('can be repeated without leaving more files', async () => {
     const { mediaId } = await addUploadedPhoto(owner);
     await requireOkBody(owner.uploadFile(await createJpeg(), mediaId));

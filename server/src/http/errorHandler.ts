@@ -30,6 +30,8 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
       response.destroy();
       return;
     }
+    // A failed sendFile has already set the photo's headers.
+    response.type('json').set('Cache-Control', 'no-store');
     if (error instanceof RateLimitRejection) {
       response.set('Retry-After', String(error.retryAfterSeconds));
     }

@@ -1,4 +1,4 @@
-import { Semaphore } from 'async-mutex';
+import { Mutex } from 'async-mutex';
 import sharp from 'sharp';
 
 import { Rejection } from '@/domain/errors';
@@ -8,12 +8,13 @@ import type { MediaFiles } from './mediaStore';
 
 const ALLOWED_FORMATS = ['jpeg', 'png', 'webp'];
 const ALLOWED_DECODERS = ['VipsForeignLoadJpeg', 'VipsForeignLoadPng', 'VipsForeignLoadWebp'];
-const IMAGE_QUALITY = 88;
-const THUMBNAIL_QUALITY = 78;
+// Optimized Huffman tables would make the encoder buffer the whole image.
+const IMAGE_ENCODING = { quality: 86, optimizeCoding: false };
+const THUMBNAIL_ENCODING = { quality: 78 };
 const THUMBNAIL_EDGE_PIXELS = 512;
 
-// Bounds memory, and leaves two of libuv's four threads for file access and password hashing.
-const decoderSemaphore = new Semaphore(2);
+// One image at a time bounds memory, and leaves libuv's other threads to files and password hashes.
+const decoderMutex = new Mutex();
 
 // Each file is read once, so libvips's cache would only hold memory and descriptors.
 sharp.cache(false);
@@ -43,22 +44,29 @@ async function validateHeader(filePath: string): Promise<void> {
 }
 
 // sharp writes no metadata unless asked to, so the output has no EXIF, GPS or XMP.
-function encodeJpeg(filePath: string, maxEdgePixels: number, quality: number): Promise<Buffer> {
+function encodeImage(filePath: string): Promise<Buffer> {
   return sharp(filePath, { limitInputPixels: MAX_PHOTO_EDGE_PIXELS ** 2, autoOrient: true })
-    .resize(maxEdgePixels, maxEdgePixels, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality })
+    .jpeg(IMAGE_ENCODING)
     .toBuffer()
     .catch(rejectDamagedFile);
 }
 
+function encodeThumbnail(image: Buffer): Promise<Buffer> {
+  return sharp(image)
+    .resize(THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS, {
+      fit: 'inside',
+      withoutEnlargement: true,
+    })
+    .jpeg(THUMBNAIL_ENCODING)
+    .toBuffer();
+}
+
 /** Validates an upload by decoding all of it, and re-encodes it as upright JPEGs. */
 export function processImage(filePath: string): Promise<MediaFiles> {
-  return decoderSemaphore.runExclusive(async () => {
+  return decoderMutex.runExclusive(async () => {
     await validateHeader(filePath);
-    return {
-      image: await encodeJpeg(filePath, MAX_PHOTO_EDGE_PIXELS, IMAGE_QUALITY),
-      thumbnail: await encodeJpeg(filePath, THUMBNAIL_EDGE_PIXELS, THUMBNAIL_QUALITY),
-    };
+    const image = await encodeImage(filePath);
+    return { image, thumbnail: await encodeThumbnail(image) };
   });
 }
