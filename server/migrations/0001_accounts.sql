@@ -6,6 +6,8 @@ CREATE TABLE users (
   password_hash text NOT NULL,
   display_name text NOT NULL CHECK (char_length(display_name) BETWEEN 1 AND 40),
   push_token text,
+  -- The session that registered push_token. Its logout clears the token.
+  push_session_hash text,
   created_at timestamptz NOT NULL DEFAULT now()
 );
 

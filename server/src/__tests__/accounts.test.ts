@@ -90,6 +90,14 @@ describe('signing up and in', () => {
     expect((await logIn(account.user.email, TEST_PASSWORD)).body.user.pushToken).toBeNull();
   });
 
+  test('logging out on another device keeps the push token', async () => {
+    const account = await signUpUser(server.url);
+    await account.sendRequest('PATCH', '/account', { pushToken: 'device-token' });
+    const { token } = (await logIn(account.user.email, TEST_PASSWORD)).body;
+    await createApiClient(server.url, token).sendRequest('POST', '/auth/logout');
+    expect((await account.sendRequest('GET', '/account')).body.user.pushToken).toBe('device-token');
+  });
+
   test('updating the display name keeps the push token', async () => {
     const account = await signUpUser(server.url);
     await account.sendRequest('PATCH', '/account', { pushToken: 'device-token' });

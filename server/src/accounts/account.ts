@@ -6,11 +6,12 @@ import { deleteFamilyRows, deleteMembership } from '../families/membership';
 import { tryLockFamily } from '../families/familyState';
 import { purgeDeletedMedia } from '../media/mediaDeletion';
 import { raiseVersion } from '../sync/versions';
+import type { Session } from './sessions';
 import { lockUser } from './users';
 
 export function updateAccount(
   { database }: ServerContext,
-  userId: string,
+  { userId, tokenHash }: Session,
   input: UpdateAccountInput,
 ): Promise<User> {
   return database.runTransaction(async (transaction) => {
@@ -20,11 +21,16 @@ export function updateAccount(
       const state = await tryLockFamily(transaction, { familyId: user.familyId, userId });
       if (state) await raiseVersion(transaction, state);
     }
-    await transaction.query('UPDATE users SET display_name = $2, push_token = $3 WHERE id = $1', [
+    await transaction.query('UPDATE users SET display_name = $2 WHERE id = $1', [
       userId,
       updated.displayName,
-      updated.pushToken,
     ]);
+    if (input.pushToken !== undefined) {
+      await transaction.query(
+        'UPDATE users SET push_token = $2, push_session_hash = $3 WHERE id = $1',
+        [userId, input.pushToken, tokenHash],
+      );
+    }
     return updated;
   });
 }

@@ -60,7 +60,7 @@ export function createAccountRoutes(context: ServerContext): Router {
 
   router.patch('/account', parseJsonBody, async (request, response) => {
     const input = parseInput(updateAccountSchema, getBody(request));
-    response.json({ user: await updateAccount(context, getSession(request).userId, input) });
+    response.json({ user: await updateAccount(context, getSession(request), input) });
   });
 
   router.delete('/account', async (request, response) => {

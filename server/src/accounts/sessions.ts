@@ -39,8 +39,11 @@ export async function findSession(
   return session;
 }
 
-/** Also clears the push token, so that a signed-out device receives no pushes. */
+/** Also clears a push token that this session registered, so its device gets no more pushes. */
 export async function endSession(database: Queryable, session: Session): Promise<void> {
-  await database.query('UPDATE users SET push_token = NULL WHERE id = $1', [session.userId]);
+  await database.query(
+    'UPDATE users SET push_token = NULL WHERE id = $1 AND push_session_hash = $2',
+    [session.userId, session.tokenHash],
+  );
   await database.query('DELETE FROM sessions WHERE token_hash = $1', [session.tokenHash]);
 }
