@@ -15,7 +15,7 @@ export type PrintableCraft = Pick<
 const MAX_LARGE_TYPE_STEP_COUNT = 5;
 
 const STYLES = `
-  .summary { display: flex; align-items: center; gap: 0.8rem; margin-top: 1.2em; }
+  .summary { display: flex; align-items: flex-start; gap: 0.8rem; margin-top: 1.2em; }
   .summary > div { flex: 1; }
   h1 { margin: 0.15rem 0 0.3rem; font-size: 2.3em; }
   h2 { margin: 1em 0 0.3em; font-size: 1.4em; break-after: avoid; }

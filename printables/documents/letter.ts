@@ -24,7 +24,7 @@ export type PrintableLetter = {
   text: string;
 };
 
-/** In code points. At this length ordinary text still prints at 12 points. */
+/** In code points. At this length ordinary text still prints at about 12 points. */
 export const MAX_LETTER_LENGTH = 1200;
 
 const WORDING = {
