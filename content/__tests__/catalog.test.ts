@@ -82,8 +82,9 @@ describe('the everyday ideas', () => {
     expect(countEverydayIdeas(fitsEveryHousehold)).toBeGreaterThanOrEqual(100);
   });
 
-  it('include at least 30 codes, riddles and trails', () => {
-    expect(countEverydayIdeas((idea) => idea.puzzle !== undefined)).toBeGreaterThanOrEqual(30);
+  it('include at least 32 codes, riddles and trails that are hard enough for a ten-year-old', () => {
+    const count = countEverydayIdeas((idea) => idea.puzzle !== undefined && idea.minAge >= 7);
+    expect(count).toBeGreaterThanOrEqual(32);
   });
 
   it('include at least 15 that are only for ages 5 and up', () => {

@@ -260,18 +260,24 @@ export const ADVENTURE_SCENES: Scene[] = [
       'Welcome aboard Chair Air, {children}! We will be cruising at a height of eighteen inches. Arms out for takeoff! Where are we flying today? Pilot {elf}',
   },
   {
-    id: 'base-camp-on-a-coat',
-    title: 'Base camp on a coat',
-    locationId: 'coats',
-    propIds: [],
+    id: 'slipperiest-climb',
+    title: 'The slipperiest climb',
+    locationId: 'wall',
+    propIds: ['ruler', 'tape'],
+    minAge: 8,
     mess: 'low',
     minutes: 2,
     steps: [
-      'Tuck your elf into the collar or hood of a spare coat on a low hook.',
-      'Turn it to face the coat, as if clinging on.',
+      'Stand a 12-inch ruler on the floor and tape it to the wall.',
+      'Tape your elf a little way up it, like a mountaineer.',
     ],
     elfNote:
-      "I have conquered the north face of Mount Parka, {children}! I took the zipper route. Don't tell me how far down it is. Just tell me I look brave. {elf}",
+      'This cliff is 12 inches high, {children}. Each night I climb 3 inches, and each day I nap and slide down 2. On which night do I reach the top? It is not 12! {elf}',
+    puzzle: {
+      kind: 'riddle',
+      answer:
+        'the tenth night. It starts that night at 9 inches and reaches the top before it can slide',
+    },
   },
   {
     id: 'flying-carpet',

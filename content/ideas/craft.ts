@@ -490,4 +490,44 @@ export const CRAFT_SCENES: Scene[] = [
     elfNote:
       'I hung up my laundry, {children}, and THEN remembered that you would see my polka-dot underpants. Please admire only the hats. Pinkly, {elf}',
   },
+  {
+    id: 'nine-rooftops',
+    title: 'Nine rooftops, four lines',
+    locationId: 'kitchen-table',
+    propIds: ['paper', 'crayons'],
+    minAge: 9,
+    mess: 'low',
+    minutes: 3,
+    steps: [
+      'Draw several grids of nine dots on paper, three by three, with wide margins.',
+      'Scribble a failed route over one grid and lean a crayon on your elf.',
+    ],
+    elfNote:
+      'The sleigh must cross all nine rooftops in FOUR straight lines, {children}, without lifting the crayon. Reindeer hate turning. Can you plot the route? Navigator {elf}',
+    puzzle: {
+      kind: 'riddle',
+      answer:
+        'go along the top row and one space past it, slant through two side dots to just below the left column, go up that column, then take the diagonal',
+    },
+  },
+  {
+    id: 'last-crayon',
+    title: 'Last crayon wins',
+    locationId: 'coffee-table',
+    propIds: ['crayons'],
+    minAge: 8,
+    mess: 'low',
+    minutes: 2,
+    steps: [
+      'Lay eleven crayons side by side in a tidy row.',
+      'Seat your elf behind them, like a grand master.',
+    ],
+    elfNote:
+      'I am undefeated, {children}! Players take turns picking up 1, 2 or 3 crayons, and whoever gets the last one wins. Go first against a grown-up. Can you find my secret? {elf}',
+    puzzle: {
+      kind: 'riddle',
+      answer:
+        'take three first. After that, take enough to make four with whatever the other player just took',
+    },
+  },
 ];

@@ -459,4 +459,42 @@ export const FOOD_SCENES: Scene[] = [
       'You like your eggs scrambled, {children}, so I did the shopping list the same way. We need: PURYS, OACOC, FLAWSEF, SLICKEP. All for one sandwich. {elf}',
     puzzle: { kind: 'code', answer: 'SYRUP COCOA WAFFLES PICKLES' },
   },
+  {
+    id: 'one-cup-only',
+    title: 'Move only one cup',
+    locationId: 'kitchen-table',
+    propIds: ['paper-cups', 'cereal'],
+    minAge: 7,
+    mess: 'low',
+    minutes: 3,
+    steps: [
+      'Line up six paper cups, and fill the first three with dry cereal.',
+      'Lay your elf on its tummy behind the row, deep in thought.',
+    ],
+    elfNote:
+      'My buffet should go full, empty, full, empty, full, empty, {children}. But I am only strong enough to lift ONE cup. How can it be done? Caterer {elf}',
+    puzzle: {
+      kind: 'riddle',
+      answer: 'pour the second cup into the fifth, then put it back where it was',
+    },
+  },
+  {
+    id: 'magic-waffle',
+    title: 'The magic waffle',
+    locationId: 'fridge-door',
+    propIds: ['sticky-notes', 'marker'],
+    minAge: 9,
+    mess: 'low',
+    minutes: 4,
+    steps: [
+      'Number nine sticky notes from 1 to 9.',
+      'Press them low on the fridge in a three-by-three square, in order, and sit your elf below.',
+    ],
+    elfNote:
+      'A perfect waffle has 15 drops of syrup in every row, column and diagonal, {children}. Mine is soggy at the bottom! Can you rearrange the squares? Chef {elf}',
+    puzzle: {
+      kind: 'riddle',
+      answer: '2, 7, 6 on top, then 9, 5, 1, then 4, 3, 8. The 5 always goes in the middle',
+    },
+  },
 ];

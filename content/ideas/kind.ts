@@ -130,18 +130,18 @@ export const KIND_SCENES: Scene[] = [
       'Beep beep, {children}! This bus takes outgrown toys to meet a new kid. Any passengers today? If not, I will just enjoy the horn. Driver {elf}',
   },
   {
-    id: 'saved-you-a-seat',
-    title: 'Saved you a seat',
-    locationId: 'kitchen-chair',
-    propIds: [],
+    id: 'bedtime-for-the-shoes',
+    title: 'Bedtime for the shoes',
+    locationId: 'shoes',
+    propIds: ['dish-towel', 'washcloth'],
     mess: 'low',
-    minutes: 1,
+    minutes: 2,
     steps: [
-      'Pull out a chair for each child.',
-      'Lay your elf across a spare one, taking up as much room as it can.',
+      'Fold the washcloth into a pillow and rest the toes of a spare pair of shoes on it.',
+      'Tuck them in under the dish towel, and sit your elf at the bedside.',
     ],
     elfNote:
-      'I have been warming up the chairs for you since midnight, {children}. I am small, so only one bit is warm. See if you can find it! Love, {elf}',
+      'Shh, {children}! These two were on their feet ALL day. It took four lullabies to get them down. Can you tiptoe past? Softly, {elf}',
   },
   {
     id: 'pocket-full-of-hugs',
@@ -494,5 +494,21 @@ export const KIND_SCENES: Scene[] = [
       kind: 'trail',
       answer: 'the arrows end at the mirror, and the treasure is whoever looks in',
     },
+  },
+  {
+    id: 'hug-arithmetic',
+    title: 'How many hugs?',
+    locationId: 'toy-basket',
+    propIds: ['stuffed-animals'],
+    minAge: 8,
+    mess: 'low',
+    minutes: 2,
+    steps: [
+      'Sit your elf in a ring with five stuffed animals.',
+      'Push two of them together, in the middle of a hug.',
+    ],
+    elfNote:
+      'The six of us had a reunion, {children}, and everyone hugged everyone else exactly once. How many hugs was that? I lost count when somebody tickled me. Love, {elf}',
+    puzzle: { kind: 'riddle', answer: '15, because 5 + 4 + 3 + 2 + 1 counts each pair once' },
   },
 ];

@@ -497,4 +497,44 @@ export const MESSY_FREE_SCENES: Scene[] = [
         'move the three corners. The bottom two go to the ends of the row of two, and the top one goes below the bottom row',
     },
   },
+  {
+    id: 'socks-in-the-dark',
+    title: 'Socks in the dark',
+    locationId: 'laundry-basket',
+    propIds: ['socks'],
+    minAge: 8,
+    mess: 'low',
+    minutes: 3,
+    steps: [
+      'Jumble a dozen socks in the basket, in exactly three colors.',
+      'Sit your elf on top, with one of them draped over its eyes.',
+    ],
+    elfNote:
+      'I get dressed in the dark, {children}, and these socks come in three colors. What is the fewest I can grab and be SURE that two match? Fumbling, {elf}',
+    puzzle: {
+      kind: 'riddle',
+      answer:
+        'four. The first three might all be different, but the fourth has to match one of them',
+    },
+  },
+  {
+    id: 'moving-day',
+    title: 'Moving day',
+    locationId: 'book-corner',
+    propIds: ['books'],
+    minAge: 8,
+    mess: 'low',
+    minutes: 2,
+    steps: [
+      'Stack four books of different sizes on the floor, biggest at the bottom, and sit your elf on top.',
+      'Clear two more spots next to the stack.',
+    ],
+    elfNote:
+      'Help me move my tower two spots over, {children}! Carry one book at a time, use only three spots, and never set a big book on a smaller one. My record is 40 moves. {elf}',
+    puzzle: {
+      kind: 'riddle',
+      answer:
+        '15 moves. Shift the top three to the middle spot in 7, move the biggest, then bring the three back on top in 7',
+    },
+  },
 ];

@@ -459,4 +459,25 @@ export const SILLY_SCENES: Scene[] = [
     elfNote:
       'Stand back, {children}! Mount Washmore has erupted! I only poked it a little. How many shirts can you toss back in the crater? Love, {elf}',
   },
+  {
+    id: 'mislabeled-bags',
+    title: 'Every label is wrong',
+    locationId: 'hallway-floor',
+    propIds: ['paper-bags', 'socks', 'blocks', 'marker'],
+    minAge: 9,
+    mess: 'low',
+    minutes: 5,
+    steps: [
+      'Label three paper bags SOCKS, BLOCKS and BOTH.',
+      'Put two blocks in SOCKS, a sock and a block in BLOCKS, and two socks in BOTH.',
+      'Fold the tops down and stand your elf behind them.',
+    ],
+    elfNote:
+      'I labeled three bags, {children}, and got ALL THREE wrong. A personal best! Pull one thing from one bag, without peeking. Now can you fix every label? {elf}',
+    puzzle: {
+      kind: 'riddle',
+      answer:
+        'pull from BOTH. A sock means it holds only socks, so BLOCKS must be the mix and SOCKS holds the blocks',
+    },
+  },
 ];

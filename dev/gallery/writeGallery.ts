@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { writeColoringGallery } from './coloring';
 import { writeCraftGallery } from './crafts';
+import { writeIdeaGallery } from './ideas';
 import { writeMascotGallery } from './mascot';
 
 function formatIndex(sections: readonly string[]): string {
@@ -25,6 +26,7 @@ ${sections.join('\n')}
 async function writeGallery(outputDirectory: string, firstSeed: number): Promise<void> {
   const sections = await Promise.all([
     writeMascotGallery(outputDirectory),
+    writeIdeaGallery(outputDirectory),
     writeColoringGallery(outputDirectory, firstSeed),
     writeCraftGallery(outputDirectory, firstSeed),
   ]);

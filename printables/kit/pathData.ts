@@ -23,7 +23,7 @@ function isOnChord(point: Point, start: Point, end: Point): boolean {
   return Math.abs(crossProduct) <= STRAIGHTNESS_TOLERANCE * getDistance(start, end);
 }
 
-function isStraight([start, startHandle, endHandle, end]: Segment): boolean {
+export function isStraight([start, startHandle, endHandle, end]: Segment): boolean {
   return isOnChord(startHandle, start, end) && isOnChord(endHandle, start, end);
 }
 

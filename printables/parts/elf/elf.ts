@@ -30,6 +30,8 @@ export type ElfPose = {
   frontArms?: readonly Side[];
   /** Points both shoes one way. By default they point outward. */
   toeSide?: Side;
+  /** False for an elf inside something that is too small to hide its legs. */
+  hasLegs?: boolean;
 };
 
 export type ElfOptions = ElfPose &
@@ -83,6 +85,7 @@ export function drawElf({
   headTilt = 0,
   frontArms = [],
   toeSide,
+  hasLegs = true,
   heldPart,
   isPlain = false,
   ...headOptions
@@ -92,8 +95,8 @@ export function drawElf({
     y: -NECK_TO_FACE_DISTANCE,
   });
   return [
-    drawLeg('left', leftLeg, toeSide ?? 'left', isPlain),
-    drawLeg('right', rightLeg, toeSide ?? 'right', isPlain),
+    hasLegs && drawLeg('left', leftLeg, toeSide ?? 'left', isPlain),
+    hasLegs && drawLeg('right', rightLeg, toeSide ?? 'right', isPlain),
     SIDES.filter((side) => !frontArms.includes(side)).map((side) => arms[side]),
     drawTunic(),
     transformPart(head, { y: NECK_Y, rotation: headTilt }),

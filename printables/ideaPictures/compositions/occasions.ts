@@ -1,0 +1,111 @@
+import type { Composition } from '../composition';
+
+export const OCCASION_COMPOSITIONS: Record<string, Composition> = {
+  'special-delivery': [
+    'entryway',
+    'ice',
+    ['frontDoor', '316,206'],
+    [
+      'shoebox',
+      '190,280',
+      1.3,
+      {
+        color: 'tan',
+        holds: [
+          ['elfLegs', '24,-70', 1.3],
+          ['lid', '-58,-104', 0.6, { rotation: -38, color: 'tan' }],
+        ],
+      },
+    ],
+    ['note', '160,234', 1.3, { text: 'NORTH\nPOLE', rotation: -3 }],
+    ['arrow', '258,234', 2, { rotation: 90 }],
+  ],
+  'surprise-welcome-party': [
+    'table',
+    'mint',
+    ['bunny', '90,226', 1],
+    ['teddy', '312,226', 1],
+    ['elfDancing', '200,232', 1.08, { face: 'laugh' }],
+    ['banner', '200,262', 1, { text: 'WELCOME, ME!', color: 'yellow' }],
+    ['star', '84,60 316,70', 1.3, { spin: 30 }],
+  ],
+  'fashionably-late': [
+    'entryway',
+    'butter',
+    ['frontDoor', '96,206'],
+    [
+      'elfWalking',
+      '152,280',
+      1.2,
+      {
+        arms: 'present',
+        wears: [['sunglasses', '0,0', 1, { color: 'pink' }]],
+        holds: [
+          [
+            'sheet',
+            '112,-20',
+            0.9,
+            { rotation: 172, color: 'sand', holds: [['mapDoodle', '0,0']] },
+          ],
+        ],
+      },
+    ],
+    ['question', '294,76', 1.1],
+  ],
+  'look-whos-back': [
+    'couch',
+    'ice',
+    ['familyPhoto', '296,244', 0.72, { color: 'red' }],
+    ['elfStanding', '176,274', 1.2, { arms: 'cheer', face: 'laugh' }],
+    ['sock', '98,212', 0.95, { color: 'blue', isFlipped: true }],
+    ['heart', '286,110 316,56', 1.2],
+  ],
+  'overpacked-for-home': [
+    'entryway',
+    'lavender',
+    ['frontDoor', '330,206', 1, { color: 'teal' }],
+    ['shoebox', '196,288', 1.1, { color: 'sky' }],
+    ['sock', '90,226 304,216', 0.85, { rotation: 24, spin: -50, color: 'purple' }],
+    ['lid', '196,198', 1.08, { rotation: -5, color: 'sky' }],
+    ['text', '196,256', 1.3, { text: 'NORTH POLE' }],
+    ['elfSitting', '192,200', 1.08, { arms: 'cheer', face: 'puzzled' }],
+  ],
+  'one-last-group-hug': [
+    'rug',
+    'blush',
+    ['tree', '330,220', 0.85],
+    [
+      'elfSitting',
+      '200,268',
+      1.25,
+      { arms: 'wide', face: 'content', wears: [['drop', '-26,20', 0.7]] },
+    ],
+    ['teddy', '108,284', 1.1, { rotation: 10 }],
+    ['bunny', '290,284', 1.1, { rotation: -10 }],
+    ['heart', '104,110 78,70', 1.3],
+  ],
+  'heart-to-keep': [
+    'nightWindow',
+    'mint',
+    ['star', '284,50', 1.5],
+    ['heartLeft', '262,214', 1.4],
+    ['heartRight', '270,214', 1.4],
+    ['text', '264,208', 1, { text: 'YOU   ME ', color: 'white' }],
+    ['elfStanding', '120,282', 1.15, { arms: 'present', face: 'content' }],
+  ],
+  'elf-rests': [
+    'couch',
+    'peach',
+    ['pillow', '128,262', 1.05, { color: 'butter' }],
+    ['elfLying', '180,252', 1.25, { face: 'asleep', arms: 'tucked' }],
+    ['duvet', '250,268', 1.12],
+    ['snore', '224,116', 1.4],
+  ],
+  'we-are-away': [
+    'entryway',
+    'blush',
+    ['frontDoor', '270,206'],
+    ['suitcase', '290,270'],
+    ['elfSitting', '134,276', 1.22, { arms: 'wave', face: 'smile' }],
+  ],
+};
