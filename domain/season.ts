@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween, getYear, type CalendarDate } from './dates';
+import { addDays, countDaysBetween, formatDate, getYear, type CalendarDate } from './dates';
 import { MAX_COUNT } from './limits';
 
 /** Both dates are inclusive. A Family is its own current Season. */
@@ -38,4 +38,10 @@ export function findSeasonError(season: Season): string | null {
     return `A season can be up to ${MAX_COUNT.seasonDays} days long. This one is ${dayCount}.`;
   }
   return null;
+}
+
+/** Returns "Dec 1 – Dec 24, 2027", with both years if the season crosses New Year. */
+export function formatSeason({ seasonStart, seasonEnd }: Season): string {
+  const startFormat = getYear(seasonStart) === getYear(seasonEnd) ? 'short' : 'full';
+  return `${formatDate(seasonStart, startFormat)} – ${formatDate(seasonEnd, 'full')}`;
 }

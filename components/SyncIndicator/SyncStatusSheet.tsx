@@ -1,13 +1,18 @@
 import { useTransition } from 'react';
 
 import { useServices } from '@/hooks/useServices';
+import type { UnsentWork } from '@/hooks/useUnsentWork';
 
 import { Chip } from '../ui/Chip';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import type { SyncStatus } from './syncStatus';
 
-type SyncStatusSheetProps = { status: SyncStatus; unsentWork: string | null; onClose: () => void };
+type SyncStatusSheetProps = {
+  status: SyncStatus;
+  unsentWork: UnsentWork | null;
+  onClose: () => void;
+};
 
 export function SyncStatusSheet({ status, unsentWork, onClose }: SyncStatusSheetProps) {
   const { session } = useServices();
@@ -28,7 +33,7 @@ export function SyncStatusSheet({ status, unsentWork, onClose }: SyncStatusSheet
       action={{ label: 'Sync now', icon: 'refresh-cw', isLoading: isSyncing, onPress: retrySync }}
     >
       <Text tone="muted">{status.message}</Text>
-      {unsentWork && <Chip icon="clock" tone="gold" label={`${unsentWork} waiting`} />}
+      {unsentWork && <Chip icon="clock" tone="gold" label={`${unsentWork.description} waiting`} />}
     </Sheet>
   );
 }

@@ -1,4 +1,5 @@
 import type { Tone } from '@/constants/palette';
+import type { UnsentWork } from '@/hooks/useUnsentWork';
 import type { Failure } from '@/services/result';
 
 import type { IconName } from '../ui/Icon';
@@ -20,6 +21,12 @@ const SENDING: SyncStatus = {
   message: `This is taking a moment. ${KEEP_PLANNING}`,
   icon: 'upload-cloud',
   tone: 'gold',
+};
+
+const PHOTOS_WAITING: SyncStatus = {
+  ...SENDING,
+  title: 'Photos to upload',
+  message: 'Your plan is up to date. The Album shows how each photo is getting on.',
 };
 
 function describeFailure({ kind, message }: Failure): SyncStatus {
@@ -51,7 +58,8 @@ function describeFailure({ kind, message }: Failure): SyncStatus {
   }
 }
 
-export function getSyncStatus(failure: Failure | null, hasUnsentWork: boolean): SyncStatus {
+export function getSyncStatus(failure: Failure | null, unsentWork: UnsentWork | null): SyncStatus {
   if (failure) return describeFailure(failure);
-  return hasUnsentWork ? SENDING : UP_TO_DATE;
+  if (!unsentWork) return UP_TO_DATE;
+  return unsentWork.changeCount > 0 ? SENDING : PHOTOS_WAITING;
 }

@@ -41,11 +41,13 @@ export function ExitSheet({
       }}
     >
       <Text tone="muted">{message}</Text>
-      {isSending && <Banner icon="upload-cloud" message={`Sending ${unsentWork} first…`} />}
+      {unsentWork && isSending && (
+        <Banner icon="upload-cloud" message={`Sending ${unsentWork.description} first…`} />
+      )}
       {losesWork && (
         <Banner
           tone="warning"
-          title={`${unsentWork} not sent yet`}
+          title={`${unsentWork.description} not sent yet`}
           message="Whatever is still waiting on this phone will be lost. To keep it, stay until you’re connected and it has been sent."
         />
       )}

@@ -9,7 +9,7 @@ export function SignOutSheet({ onClose }: SignOutSheetProps) {
   return (
     <ExitSheet
       title="Sign out?"
-      message="This clears your plan, photos and reminders from this phone. They come back when you sign in again."
+      message="This clears your plan, photos and reminders from this phone. Everything that has been sent comes back when you sign in again."
       confirmLabel="Sign out"
       onConfirm={session.signOut}
       onClose={onClose}

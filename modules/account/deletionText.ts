@@ -12,7 +12,7 @@ export function describeFamilyDeletion({
   photos,
 }: Pick<FamilyData, 'family' | 'photos'>): string {
   const photoCount = formatCount(photos.length, 'photo');
-  return `“${family.name}” will be deleted for good, with ${photoCount} and all its plans and crafts.`;
+  return `“${family.name}” will be deleted for good, with its plans, its crafts and its Album (${photoCount}).`;
 }
 
 /** Says what remains when `userId` leaves a family that has other members. */

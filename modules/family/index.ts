@@ -5,7 +5,6 @@ export { toChoiceOption } from './children/choiceOptions';
 export { HouseholdSection } from './children/HouseholdSection';
 export { useChildEditor } from './children/useChildEditor';
 export { FamilyFields } from './details/FamilyFields';
-export { formatSeason } from './details/seasonChange';
 export { useFamilyEditor } from './details/useFamilyEditor';
 export { FamilySetupForms } from './setup/FamilySetupForms';
 export { SetupHeading } from './setup/SetupHeading';

@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { compareByCreation } from '@/domain/familyData';
+import { formatSeason } from '@/domain/season';
 import { formatList } from '@/domain/text';
 import { useFamilyData } from '@/hooks/useFamilyData';
-import { formatSeason } from '@/modules/family';
 
 export function FamilySection() {
   const navigation = useNavigation();

@@ -1,13 +1,8 @@
 import type { ConfirmOptions } from '@/components/ui/useConfirm';
-import { formatDate, getYear, type CalendarDate } from '@/domain/dates';
+import type { CalendarDate } from '@/domain/dates';
 import type { FamilyData } from '@/domain/familyData';
-import { isInSeason, isNextSeason, type Season } from '@/domain/season';
+import { formatSeason, isInSeason, isNextSeason, type Season } from '@/domain/season';
 import { formatCount } from '@/domain/text';
-
-export function formatSeason({ seasonStart, seasonEnd }: Season): string {
-  const startFormat = getYear(seasonStart) === getYear(seasonEnd) ? 'short' : 'full';
-  return `${formatDate(seasonStart, startFormat)} – ${formatDate(seasonEnd, 'full')}`;
-}
 
 /** Returns what to ask before the season becomes `proposed`, or null if no plan is affected. */
 export function createSeasonChangeQuestion(

@@ -1,0 +1,75 @@
+import {
+  createParent,
+  createPlan,
+  expect,
+  listScheduledNotifications,
+  openApp,
+  setClock,
+  setPermission,
+  test,
+} from './support';
+import {
+  answerSheet,
+  auditScreen,
+  getButton,
+  getField,
+  openSettings,
+} from './support/accountSteps';
+
+test('a reminder keeps the secret, and a tap on it opens its day', async ({ page }) => {
+  const parent = await createParent();
+  await createPlan(parent, { date: '2026-12-01', spotTitle: 'Zipline' });
+  await openApp(page, { user: parent });
+  await expect.poll(() => listScheduledNotifications(page)).toHaveLength(24);
+  await setClock(page, '2026-11-30T21:00');
+
+  const banner = page.getByRole('alert', { name: 'System notification' });
+  await expect(banner).not.toContainText(/Zipline|Pip/);
+  await getButton(banner, /One small job before bed/).click();
+  await expect(getField(page, 'Spot title')).toHaveValue('Zipline');
+});
+
+test('permission is requested when the first day is planned', async ({ page }) => {
+  await setPermission(page, 'notifications', 'undetermined');
+  await openApp(page, { user: await createParent() });
+  await getButton(page, 'Suggest for all').click();
+  await answerSheet(page, 'Allow Merrynook to send you notifications?', 'Allow');
+  await expect.poll(() => listScheduledNotifications(page)).toHaveLength(24);
+});
+
+test('the reminders follow the default time and the details switch', async ({ page }) => {
+  const parent = await createParent();
+  await createPlan(parent, { date: '2026-12-01', spotTitle: 'Zipline' });
+  await openSettings(page, parent);
+  await getButton(page, /^Reminder time/).click();
+  await page.getByRole('radiogroup', { name: 'Hour' }).getByRole('radio', { name: '10' }).click();
+  await answerSheet(page, 'Default reminder time', 'Set time');
+  await page.getByRole('switch', { name: 'Show details' }).click();
+
+  await expect
+    .poll(async () =>
+      (await listScheduledNotifications(page)).find(({ date }) => date === '2026-12-01'),
+    )
+    .toMatchObject({
+      fireAt: Date.parse('2026-11-30T22:00-05:00'),
+      body: expect.stringContaining('Zipline'),
+    });
+});
+
+test('denied permission disables the switches until it is granted in the system settings', async ({
+  page,
+}) => {
+  await setPermission(page, 'notifications', 'denied');
+  await openSettings(page, await createParent());
+  const notificationsSwitch = page.getByRole('switch', { name: 'Notifications' });
+  await expect(notificationsSwitch).toBeDisabled();
+  await expect(page.getByRole('switch', { name: 'Show details' })).toBeDisabled();
+  await page.getByText(/turned off in your phone’s settings/).scrollIntoViewIfNeeded();
+  await auditScreen(page, 'notifications-denied');
+
+  await getButton(page, 'Open settings').click();
+  await page.getByRole('combobox', { name: 'Notifications' }).selectOption('granted');
+  await answerSheet(page, 'System settings', 'Return to Merrynook');
+  await expect(notificationsSwitch).toBeChecked();
+  await expect.poll(() => listScheduledNotifications(page)).toHaveLength(24);
+});
