@@ -1,9 +1,21 @@
-import { findRowIndex, getEdgeScrollSpeed, getRowTop, NO_ROW } from '../drag/rowLayout';
+import {
+  countRowsAbove,
+  findRowIndex,
+  getEdgeScrollSpeed,
+  getRowTop,
+  NO_ROW,
+} from '../drag/rowLayout';
 
 const LAYOUT = { firstRowTop: 500, rowHeights: [140, 90, 90] };
 
 test('getRowTop adds the heights of the earlier rows', () => {
   expect([0, 1, 2].map((index) => getRowTop(LAYOUT, index))).toEqual([500, 640, 730]);
+});
+
+test('countRowsAbove runs from none above the first row to all below the last', () => {
+  expect([0, 500, 700, 2000].map((contentY) => countRowsAbove(LAYOUT, contentY))).toEqual([
+    0, 1, 2, 3,
+  ]);
 });
 
 describe('findRowIndex', () => {

@@ -2,10 +2,10 @@ import { DayPickerSheet } from '@/components/DayPickerSheet';
 import type { CalendarDate } from '@/domain/dates';
 import { findPlanOnDate } from '@/domain/familyData';
 import { getDayStatus } from '@/domain/status';
+import { useExclusiveTask } from '@/hooks/useExclusiveTask';
 import { useFamilyData } from '@/hooks/useFamilyData';
 import { useToday } from '@/hooks/useToday';
 
-import { useExclusiveTask } from './useExclusiveTask';
 import { useSwapDays } from './useSwapDays';
 
 type MoveSheetProps = { date: CalendarDate; onClose: () => void; onMoved?: () => void };

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { Button, type ButtonAction } from '@/components/ui/Button';
 import type { CalendarDate } from '@/domain/dates';
 import type { CatalogIdea } from '@/domain/ideas';
+import { useExclusiveTask } from '@/hooks/useExclusiveTask';
 import { useFamilyDataReader } from '@/hooks/useFamilyData';
 
 import { OCCASION_LABELS, type Occasion } from '../occasions';
 import { OccasionSheet } from './OccasionSheet';
-import { useExclusiveTask } from './useExclusiveTask';
 import { usePlanIdeas } from './usePlanIdeas';
 
 type OccasionButtonProps = Pick<ButtonAction, 'variant'> & {

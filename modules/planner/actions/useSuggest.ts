@@ -4,11 +4,11 @@ import type { CalendarDate } from '@/domain/dates';
 import type { CatalogIdea } from '@/domain/ideas';
 import { createRandom } from '@/domain/random';
 import { suggestIdeas } from '@/domain/suggestions';
+import { useExclusiveTask } from '@/hooks/useExclusiveTask';
 import { useFamilyDataReader } from '@/hooks/useFamilyData';
 import { useIdeaCatalogReader } from '@/hooks/useIdeaCatalog';
 import { createSeed } from '@/services/ids';
 
-import { useExclusiveTask } from './useExclusiveTask';
 import { usePlanIdeas } from './usePlanIdeas';
 
 type IdeaPredicate = (idea: CatalogIdea) => boolean;

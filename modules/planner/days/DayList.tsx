@@ -2,7 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useAnimatedRef, useReducedMotion } from 'react-native-reanimated';
+import { useAnimatedRef, useReducedMotion, useScrollOffset } from 'react-native-reanimated';
 
 import { Text } from '@/components/ui/Text';
 import { useDockInset } from '@/components/ui/useDockInset';
@@ -19,7 +19,7 @@ import { useRowLayout } from '../drag/useRowLayout';
 import { CalendarStrip, STRIP_HEIGHT } from './CalendarStrip';
 import { DayRow } from './DayRow';
 import type { SeasonDay } from './seasonDays';
-import { useVisibleRange } from './useVisibleRange';
+import { useVisibleRows } from './useVisibleRows';
 
 type DayListProps = {
   days: readonly SeasonDay[];
@@ -33,7 +33,8 @@ const STICKY_INDICES = [1];
 type Item = SeasonDay | typeof STRIP_ITEM;
 
 const INITIAL_ITEM_COUNT = 4;
-const OVERSCAN_ROW_COUNT = 4;
+const FIRST_ROW_ANCHOR = { minIndexForVisible: 1 };
+const OVERSCAN_ROW_COUNT = 3;
 
 /** The Planner's scrolling body: `children`, the calendar strip, and a draggable card per day. */
 export function DayList({ days, children }: DayListProps) {
@@ -42,12 +43,15 @@ export function DayList({ days, children }: DayListProps) {
   const dockInset = useDockInset();
   const isMotionReduced = useReducedMotion();
   const seasonStart = useFamilyData((data) => data.family.seasonStart);
-  const { visibleRange, onViewableItemsChanged } = useVisibleRange();
-  const { rowLayout, setFirstRowTop, setRowHeight } = useRowLayout();
+  const scrollOffset = useScrollOffset(listRef);
+  const { rowLayout, setHeaderHeight, setRowHeight } = useRowLayout(STRIP_HEIGHT);
+  const visibleRows = useVisibleRows(rowLayout, scrollOffset, STRIP_HEIGHT);
+  const isStripStuck = visibleRows.first >= 0;
   const { gesture, drag, draggedIndex } = useDayDrag({
     days,
     listRef,
     rowLayout,
+    scrollOffset,
     topInset: STRIP_HEIGHT,
   });
 
@@ -66,8 +70,7 @@ export function DayList({ days, children }: DayListProps) {
 
   function renderItem({ item, index }: ListRenderItemInfo<Item>) {
     if (item === STRIP_ITEM) {
-      // Once the strip sticks it covers one row, so this item index is the first uncovered day's.
-      const anchorIndex = visibleRange.first > 0 ? visibleRange.first : selectedIndex;
+      const anchorIndex = isStripStuck ? visibleRows.first : selectedIndex;
       return (
         <CalendarStrip
           days={days}
@@ -85,8 +88,8 @@ export function DayList({ days, children }: DayListProps) {
         isSelected={dayIndex === selectedIndex}
         isDragged={dayIndex === draggedIndex}
         isNearViewport={
-          index >= visibleRange.first - OVERSCAN_ROW_COUNT &&
-          index <= visibleRange.last + OVERSCAN_ROW_COUNT
+          dayIndex >= visibleRows.first - OVERSCAN_ROW_COUNT &&
+          dayIndex <= visibleRows.last + OVERSCAN_ROW_COUNT
         }
         onHeightChange={setRowHeight}
       />
@@ -107,11 +110,12 @@ export function DayList({ days, children }: DayListProps) {
           maxToRenderPerBatch={6}
           // Android detaches clipped children by default, which breaks sticky headers.
           removeClippedSubviews={false}
-          onViewableItemsChanged={onViewableItemsChanged}
+          // Keeps the rows still when the Tonight card changes its height off screen.
+          maintainVisibleContentPosition={isStripStuck ? FIRST_ROW_ANCHOR : undefined}
           contentContainerStyle={{ paddingBottom: dockInset }}
           ListHeaderComponent={
             <View
-              onLayout={(event) => setFirstRowTop(event.nativeEvent.layout.height + STRIP_HEIGHT)}
+              onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
               style={styles.header}
             >
               {children}

@@ -32,8 +32,8 @@ export function SeasonProgress({ days }: SeasonProgressProps) {
       <ProgressBar label="Days planned" value={plannedCount} max={days.length} />
       <Text variant="caption" tone="muted">
         {plannedCount === 0
-          ? 'Plan them all in one tap. You can change any day afterward.'
-          : 'Hold a day and drag it onto another to swap them.'}
+          ? 'One tap plans them all. Change any day later.'
+          : 'Hold and drag a day to swap it with another.'}
       </Text>
     </View>
   );

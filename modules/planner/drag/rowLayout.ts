@@ -14,25 +14,27 @@ const MAX_SCROLL_POINTS_PER_MS = 0.8;
 export function getRowTop({ firstRowTop, rowHeights }: RowLayout, index: number): number {
   'worklet';
   let top = firstRowTop;
-  for (let earlierIndex = 0; earlierIndex < index; earlierIndex++)
+  for (let earlierIndex = 0; earlierIndex < index; earlierIndex++) {
     top += rowHeights[earlierIndex] ?? 0;
+  }
   return top;
 }
 
-/** Returns the index of the row at `contentY` among the first `rowCount`, or NO_ROW. */
-export function findRowIndex(
-  { firstRowTop, rowHeights }: RowLayout,
-  rowCount: number,
-  contentY: number,
-): number {
+/** Counts the measured rows whose top edge is at or above `contentY`. */
+export function countRowsAbove({ firstRowTop, rowHeights }: RowLayout, contentY: number): number {
   'worklet';
-  if (contentY < firstRowTop) return NO_ROW;
-  let bottom = firstRowTop;
-  for (let index = 0; index < rowCount; index++) {
-    bottom += rowHeights[index] ?? 0;
-    if (contentY < bottom) return index;
+  let count = 0;
+  for (let top = firstRowTop; count < rowHeights.length && top <= contentY; count++) {
+    top += rowHeights[count] ?? 0;
   }
-  return NO_ROW;
+  return count;
+}
+
+/** Returns the index of the row at `contentY` among the first `rowCount`, or NO_ROW. */
+export function findRowIndex(layout: RowLayout, rowCount: number, contentY: number): number {
+  'worklet';
+  const isWithinRows = contentY >= layout.firstRowTop && contentY < getRowTop(layout, rowCount);
+  return isWithinRows ? countRowsAbove(layout, contentY) - 1 : NO_ROW;
 }
 
 /** Points per millisecond: zero between the edge zones, and faster toward `top` or `bottom`. */

@@ -1,12 +1,7 @@
 import { useState } from 'react';
 import type { FlatList } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
-import {
-  useScrollOffset,
-  useSharedValue,
-  type AnimatedRef,
-  type SharedValue,
-} from 'react-native-reanimated';
+import { useSharedValue, type AnimatedRef, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { playHaptic } from '@/components/ui/playHaptic';
@@ -19,6 +14,7 @@ type DayDragOptions = {
   days: readonly SeasonDay[];
   listRef: AnimatedRef<FlatList>;
   rowLayout: SharedValue<RowLayout>;
+  scrollOffset: SharedValue<number>;
   /** The height of the sticky header that covers the top of the viewport. */
   topInset: number;
 };
@@ -28,7 +24,6 @@ type Pointer = { y: number; translationX: number; hasMoved: boolean };
 
 /** What the overlay reads on the UI thread. */
 export type Drag = Omit<DayDragOptions, 'days'> & {
-  scrollOffset: SharedValue<number>;
   pointer: SharedValue<Pointer>;
   /** A worklet that returns the index of the row at a viewport `y` and scroll `offset`. */
   findRowAt: (y: number, offset: number) => number;
@@ -41,10 +36,9 @@ const MOVE_THRESHOLD = 12;
  * One pan gesture for the whole list. Its callbacks are worklets, so they capture only shared
  * values and primitives, and reach React and the store through scheduleOnRN.
  */
-export function useDayDrag({ days, listRef, rowLayout, topInset }: DayDragOptions) {
+export function useDayDrag({ days, listRef, rowLayout, scrollOffset, topInset }: DayDragOptions) {
   const swapDays = useSwapDays();
   const [draggedIndex, setDraggedIndex] = useState<number | null>(null);
-  const scrollOffset = useScrollOffset(listRef);
   const pointer = useSharedValue<Pointer>({ y: 0, translationX: 0, hasMoved: false });
   const sourceIndex = useSharedValue(NO_ROW);
   const rowCount = days.length;

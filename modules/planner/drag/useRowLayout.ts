@@ -6,7 +6,7 @@ import type { RowLayout } from './rowLayout';
 const UNMEASURED_LAYOUT: RowLayout = { firstRowTop: 0, rowHeights: [] };
 
 /** Collects layout events into a shared value. Rows differ in height, so each one is measured. */
-export function useRowLayout() {
+export function useRowLayout(stripHeight: number) {
   const rowLayout = useSharedValue(UNMEASURED_LAYOUT);
   // On a phone, reading a shared value from the JavaScript thread blocks on the UI thread.
   const latestLayoutRef = useRef(UNMEASURED_LAYOUT);
@@ -16,15 +16,17 @@ export function useRowLayout() {
     rowLayout.set(latestLayoutRef.current);
   }
 
-  function setFirstRowTop(firstRowTop: number) {
-    updateLayout({ firstRowTop });
+  // A hidden screen can report heights of 0, which would put every row in the viewport.
+  function setHeaderHeight(height: number) {
+    if (height > 0) updateLayout({ firstRowTop: height + stripHeight });
   }
 
   function setRowHeight(index: number, height: number) {
+    if (height === 0) return;
     const rowHeights = [...latestLayoutRef.current.rowHeights];
     rowHeights[index] = height;
     updateLayout({ rowHeights });
   }
 
-  return { rowLayout, setFirstRowTop, setRowHeight };
+  return { rowLayout, setHeaderHeight, setRowHeight };
 }

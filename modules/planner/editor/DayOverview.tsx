@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/spacing';
-import { addDays, formatDate } from '@/domain/dates';
+import { formatDate } from '@/domain/dates';
 import { getDayStatus, listStatusTransitions } from '@/domain/status';
 import { useToday } from '@/hooks/useToday';
 
@@ -16,7 +16,7 @@ import type { DayEditor } from './useDayEditor';
 
 type DayOverviewProps = { editor: DayEditor };
 
-const PICTURE_SIZE = 88;
+const PICTURE_SIZE = 80;
 
 /** The day's picture, morning and status. A status move is saved at once. */
 export function DayOverview({ editor: { date, form, currentPlan } }: DayOverviewProps) {
@@ -29,9 +29,9 @@ export function DayOverview({ editor: { date, form, currentPlan } }: DayOverview
         <IdeaPicture ideaId={ideaId} width={PICTURE_SIZE} height={PICTURE_SIZE} />
         <View style={styles.texts}>
           <Chip {...STATUS_APPEARANCE[getDayStatus(currentPlan, today)]} />
-          <Text variant="bodyStrong">Morning of {formatDate(date, 'full')}</Text>
+          <Text variant="bodyStrong">Morning of {formatDate(date, 'short')}</Text>
           <Text variant="small" tone="muted">
-            Set up the night of {formatDate(addDays(date, -1), 'medium')}
+            Set up the night before
           </Text>
         </View>
       </View>

@@ -1,36 +1,42 @@
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { showToast } from '@/components/ui/showToast';
+import { useConfirm } from '@/components/ui/useConfirm';
 import type { CatalogIdea } from '@/domain/ideas';
 import { getNoteNames } from '@/domain/notes';
 import { createContentFromIdea } from '@/domain/plans';
 import { useFamilyDataReader } from '@/hooks/useFamilyData';
 import { IdeaPickerSheet } from '@/modules/ideas';
 
-import { toFormValues, type PlanFormValues } from './planForm';
+import { toFormValues } from './planForm';
 import type { DayEditor } from './useDayEditor';
 
 type PickIdeaButtonProps = { editor: DayEditor };
 
-export function PickIdeaButton({ editor: { date, form, isDirty } }: PickIdeaButtonProps) {
+const TEXT_FIELDS = ['spotTitle', 'location', 'elfNote'] as const;
+
+export function PickIdeaButton({ editor: { date, form } }: PickIdeaButtonProps) {
   const [isPicking, setIsPicking] = useState(false);
   const readFamilyData = useFamilyDataReader();
+  const confirm = useConfirm();
 
-  function replaceValues(values: PlanFormValues) {
-    form.reset(values, { keepDefaultValues: true });
-  }
-
-  function applyIdea(idea: CatalogIdea) {
+  async function applyIdea(idea: CatalogIdea) {
     setIsPicking(false);
-    const previousValues = form.getValues();
+    // An earlier pick leaves fields dirty too, but untouched.
+    const hasTypedText = TEXT_FIELDS.map((name) => form.getFieldState(name)).some(
+      ({ isDirty, isTouched }) => isDirty && isTouched,
+    );
+    if (hasTypedText) {
+      const isConfirmed = await confirm({
+        title: 'Replace what you wrote?',
+        message: `“${idea.title}” comes with its own title, location, props and note.`,
+        confirmLabel: 'Replace',
+      });
+      if (!isConfirmed) return;
+    }
     const content = createContentFromIdea(idea, getNoteNames(readFamilyData()));
-    replaceValues({ ...toFormValues(content), reminderTime: previousValues.reminderTime });
-    if (!isDirty) return;
-    showToast({
-      message: 'The idea replaced your edits',
-      action: { label: 'Undo', onPress: () => replaceValues(previousValues) },
-    });
+    const reminderTime = form.getValues('reminderTime');
+    form.reset({ ...toFormValues(content), reminderTime }, { keepDefaultValues: true });
   }
 
   return (
@@ -46,7 +52,7 @@ export function PickIdeaButton({ editor: { date, form, isDirty } }: PickIdeaButt
           isOpen
           date={date}
           onClose={() => setIsPicking(false)}
-          onPick={applyIdea}
+          onPick={(idea) => void applyIdea(idea)}
         />
       )}
     </>

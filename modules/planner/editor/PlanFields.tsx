@@ -6,9 +6,9 @@ import { StepList } from '@/components/ui/StepList';
 import { TextField } from '@/components/ui/TextField';
 import { TimeField } from '@/components/ui/TimeField';
 import { formatTime } from '@/domain/dates';
-import { MAX_LENGTH } from '@/domain/limits';
 import { useFamilyData } from '@/hooks/useFamilyData';
 
+import { NoteField } from './NoteField';
 import { PickIdeaButton } from './PickIdeaButton';
 import { PropsField } from './PropsField';
 import type { DayEditor } from './useDayEditor';
@@ -29,7 +29,7 @@ export function PlanFields({ editor }: PlanFieldsProps) {
         control={control}
         name="spotTitle"
         label="Spot title"
-        placeholder="Asleep in the cereal box"
+        placeholder="What is your elf up to?"
         hint={currentPlan && isTitleBlank ? 'Saving without a title clears this day.' : undefined}
         onNext={() => form.setFocus('location')}
       />
@@ -48,20 +48,13 @@ export function PlanFields({ editor }: PlanFieldsProps) {
         </FieldFrame>
       )}
       <PropsField form={form} />
-      <TextField
-        control={control}
-        name="elfNote"
-        label="Elf note"
-        placeholder="What does your elf have to say?"
-        hint={`Up to ${MAX_LENGTH.elfNote} characters.`}
-        multiline
-      />
+      <NoteField control={control} />
       <TimeField
         control={control}
         name="reminderTime"
         label="Reminder time"
         placeholder={`Family default, ${formatTime(familyTime)}`}
-        hint="You’re reminded the night before this morning."
+        hint="The reminder comes the night before."
         initialTime={familyTime}
         isClearable
       />

@@ -14,7 +14,7 @@ type SaveOptions = {
   openedPlan: DayPlan | undefined;
   /** The plan that the date holds now. */
   currentPlan: DayPlan | undefined;
-  userId: string | undefined;
+  userId: string;
   spareId: string;
 };
 

@@ -6,12 +6,12 @@ import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { useDispatch } from '@/components/useDispatch';
 import { formatDate, type CalendarDate } from '@/domain/dates';
 import type { DayPlan } from '@/domain/records';
+import { useExclusiveTask } from '@/hooks/useExclusiveTask';
 import { useFamilyDataReader } from '@/hooks/useFamilyData';
 import { useServices } from '@/hooks/useServices';
-import { useSessionState } from '@/hooks/useSessionState';
+import { useUser } from '@/hooks/useUser';
 import { createId } from '@/services/ids';
 
-import { useExclusiveTask } from '../actions/useExclusiveTask';
 import { toFormValues, toPlanContent, type PlanFormValues } from './planForm';
 import { createSaveOperation } from './saveOperation';
 import { formatShareText } from './shareText';
@@ -21,7 +21,7 @@ export type DayEditor = ReturnType<typeof useDayEditor>;
 
 export function useDayEditor(date: CalendarDate) {
   const { session, platform } = useServices();
-  const userId = useSessionState((state) => state.user?.id);
+  const userId = useUser().id;
   const readFamilyData = useFamilyDataReader();
   const dispatch = useDispatch();
   const runExclusively = useExclusiveTask();
@@ -69,8 +69,10 @@ export function useDayEditor(date: CalendarDate) {
     form,
     isDirty,
     currentPlan,
-    /** True if the stored plan has changed since the user began to edit. */
-    isOutdated: !isDeepEqual(toFormValues(openedPlan), toFormValues(currentPlan)),
+    /** True if another member has changed the plan since the user began to edit. */
+    isOutdated:
+      currentPlan?.updatedBy !== userId &&
+      !isDeepEqual(toFormValues(openedPlan), toFormValues(currentPlan)),
     savePlan: () => runExclusively(form.handleSubmit(saveAndLeave)),
     /** For an action on the stored plan: saves any edits, stays open, and calls `onSaved`. */
     saveBefore: (onSaved: () => void) =>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Mascot } from '@/components/Mascot';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/spacing';
@@ -8,9 +9,8 @@ import { useFamilyData } from '@/hooks/useFamilyData';
 import { useToday } from '@/hooks/useToday';
 
 import { formatCountdown } from './countdown';
-import { Mascot } from './Mascot';
 
-const MASCOT_SIZE = 104;
+const MASCOT_SIZE = 84;
 
 export function CountdownCard() {
   const elfName = useFamilyData((data) => data.family.elfName);
@@ -27,9 +27,12 @@ export function CountdownCard() {
           <Text variant="title" headingLevel={2}>
             {formatCountdown(today, seasonStart)}
           </Text>
-          <Text variant="small" tone="muted">
-            {elfName} arrives on the morning of {formatDate(seasonStart, 'full')}.
-          </Text>
+          <View>
+            <Text variant="small" tone="muted">
+              {elfName} arrives on
+            </Text>
+            <Text variant="label">{formatDate(seasonStart, 'full')}</Text>
+          </View>
         </View>
         <Mascot scene="sleeping" size={MASCOT_SIZE} />
       </View>

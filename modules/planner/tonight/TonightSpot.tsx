@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { Mascot } from '@/components/Mascot';
 import { Icon } from '@/components/ui/Icon';
 import { SpringPressable } from '@/components/ui/SpringPressable';
 import { Text } from '@/components/ui/Text';
@@ -9,7 +10,6 @@ import { SPACE } from '@/constants/spacing';
 
 import { DayThumbnail } from '../days/DayThumbnail';
 import type { SeasonDay } from '../days/seasonDays';
-import { Mascot } from './Mascot';
 
 type TonightSpotProps = { day: SeasonDay };
 
