@@ -5,6 +5,7 @@ export { toChoiceOption } from './children/choiceOptions';
 export { HouseholdSection } from './children/HouseholdSection';
 export { useChildEditor } from './children/useChildEditor';
 export { FamilyFields } from './details/FamilyFields';
+export { SeasonFields } from './details/SeasonFields';
 export { useFamilyEditor } from './details/useFamilyEditor';
 export { FamilySetupForms } from './setup/FamilySetupForms';
 export { SetupHeading } from './setup/SetupHeading';
