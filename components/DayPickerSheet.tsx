@@ -6,7 +6,7 @@ import { findPlanOnDate } from '@/domain/familyData';
 import { listSeasonDates } from '@/domain/season';
 import { getDayStatus } from '@/domain/status';
 import { useFamilyData } from '@/hooks/useFamilyData';
-import { useToday } from '@/hooks/useToday';
+import { useMorningDate, useToday } from '@/hooks/useToday';
 
 import { Chip } from './ui/Chip';
 import { RowContent } from './ui/RowContent';
@@ -27,11 +27,12 @@ type DayPickerSheetProps = DayOptionsProps & {
 
 function DayOptions({ onPick, isDateDisabled }: DayOptionsProps) {
   const today = useToday();
+  const morningDate = useMorningDate();
   const plans = useFamilyData((data) => data.dayPlans);
   const dates = listSeasonDates(useFamilyData((data) => data.family));
   const upcomingFirst = [
-    ...dates.filter((date) => date >= today),
-    ...dates.filter((date) => date < today),
+    ...dates.filter((date) => date >= morningDate),
+    ...dates.filter((date) => date < morningDate),
   ];
 
   function renderDay({ item: date }: { item: CalendarDate }) {
@@ -47,7 +48,7 @@ function DayOptions({ onPick, isDateDisabled }: DayOptionsProps) {
       >
         <RowContent label={label} description={plan?.spotTitle} />
         {isDone && <Chip label="Done" icon="check" />}
-        {!isDone && date < today && <Chip label="Past" />}
+        {!isDone && date < morningDate && <Chip label="Past" />}
         {!plan && <Chip label="Free" tone="pine" />}
       </SpringPressable>
     );

@@ -1,3 +1,4 @@
+import { SheetHost } from '@/components/ui/SheetHost';
 import { useSessionState } from '@/hooks/useSessionState';
 import { SyncAlerts } from '@/modules/account';
 import { PhotoImportHost } from '@/modules/album';
@@ -38,7 +39,11 @@ export function RootNavigator() {
         </StackNavigator>
       );
     case 'firstSync':
-      return <FirstSyncScreen />;
+      return (
+        <SheetHost key={flow}>
+          <FirstSyncScreen />
+        </SheetHost>
+      );
     case 'member':
       return (
         <StackNavigator

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ButtonAction } from '@/components/ui/Button';
@@ -5,14 +6,20 @@ import { EmptyPanel } from '@/components/ui/EmptyPanel';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { drawMascot } from '@/printables/mascot';
 
-type ErrorScreenProps = { title: string; message: string; action: ButtonAction };
+type ErrorScreenProps = {
+  title: string;
+  message: string;
+  action: ButtonAction;
+  children?: ReactNode;
+};
 
-export function ErrorScreen(props: ErrorScreenProps) {
+export function ErrorScreen({ children, ...panelProps }: ErrorScreenProps) {
   return (
     <ScreenFrame>
       <View style={styles.content}>
-        <EmptyPanel drawing={drawMascot('puzzled')} {...props} />
+        <EmptyPanel drawing={drawMascot('puzzled')} {...panelProps} />
       </View>
+      {children}
     </ScreenFrame>
   );
 }

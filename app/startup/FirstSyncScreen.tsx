@@ -4,6 +4,7 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { useServices } from '@/hooks/useServices';
 import { useSessionState } from '@/hooks/useSessionState';
+import { AccountFooter } from '@/modules/account';
 
 import { ErrorScreen } from './ErrorScreen';
 
@@ -25,7 +26,9 @@ export function FirstSyncScreen() {
         title="Your plan hasn’t arrived yet"
         message={failure.message}
         action={{ label: 'Try again', isLoading: isRetrying, onPress: retrySync }}
-      />
+      >
+        <AccountFooter />
+      </ErrorScreen>
     );
   }
   return (
