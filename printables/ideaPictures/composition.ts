@@ -40,7 +40,10 @@ function drawContactShadow(part: Part): Part {
   const { left, top, right, bottom } = getExtent(listCurveMarks(part).map((mark) => mark.curve));
   const isStanding = Math.abs(bottom) <= BASE_TOLERANCE && -top >= MIN_STANDING_HEIGHT;
   const width = right - left;
-  return isStanding && tintOval((left + right) / 2, -1, width * 0.52, 4 + width * 0.035, 'ink');
+  return (
+    isStanding &&
+    tintOval((left + right) / 2, -2, width * 0.52, Math.min(12, 3 + width * 0.07), 'ink')
+  );
 }
 
 function foreshortenPart(part: Part): Part {

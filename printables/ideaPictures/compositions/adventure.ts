@@ -4,10 +4,10 @@ export const ADVENTURE_COMPOSITIONS: Record<string, Composition> = {
   zipline: [
     'wall',
     'ice',
-    ['tape', '0,0', 1, { path: '-10,14 410,126', color: 'red' }],
-    ['elfHanging', '232,79', 1.08, { rotation: 15, face: 'laugh' }],
-    ['speedLines', '112,120', 1.4, { rotation: 15 }],
-    ['text', '96,166', 1.2, { text: 'WHEE!', rotation: 15 }],
+    ['tape', '0,0', 1, { path: '-10,14 410,126', color: 'yellow' }],
+    ['elfHanging', '226,77', 1.1, { rotation: 15, face: 'laugh' }],
+    ['speedLines', '106,116', 1.4, { rotation: 15 }],
+    ['text', '94,162', 1.2, { text: 'WHEE!', rotation: 15 }],
   ],
   'pirates-of-the-laundry': [
     'bedroom',
@@ -46,10 +46,11 @@ export const ADVENTURE_COMPOSITIONS: Record<string, Composition> = {
   'floor-is-syrup': [
     'wideFloor',
     'butter',
-    ['syrup', '200,236'],
-    ['sofa', '200,200'],
-    ['pillow', '98,282 204,258 306,280', 0.66],
-    ['elfStanding', '200,170', 0.83, { arms: 'gasp', face: 'surprised' }],
+    ['syrup', '200,240'],
+    ['sofa', '200,216', 1.05],
+    ['pillow', '190,284 300,276', 0.72, { color: 'purple' }],
+    ['syrupBottle', '88,246', 1.05, { rotation: 14 }],
+    ['elfStanding', '200,184', 0.9, { arms: 'gasp', face: 'surprised' }],
   ],
   'dinosaur-rodeo': [
     'rug',
@@ -119,12 +120,12 @@ export const ADVENTURE_COMPOSITIONS: Record<string, Composition> = {
     'peach',
     [
       'plant',
-      '200,300',
-      1.45,
+      '200,296',
+      1.42,
       {
         holds: [
-          ['elfHead', '0,-108', 0.82, { face: 'surprised' }],
-          ['leaf', '-18,-50 18,-50', 0.66, { rotation: -42, spin: 84 }],
+          ['elfBust', '0,-50', 0.82, { arms: 'gasp', face: 'surprised' }],
+          ['leaf', '-22,-50 22,-50', 0.66, { rotation: -48, spin: 96 }],
         ],
       },
     ],
@@ -160,20 +161,16 @@ export const ADVENTURE_COMPOSITIONS: Record<string, Composition> = {
     ['dinosaur', '316,284', 0.9, { isFlipped: true }],
   ],
   'backup-sleigh': [
-    'hallway',
+    'wideFloor',
     'lavender',
-    ['car', '262,236 346,236 254,284 340,284', 0.8],
-    [
-      'line',
-      '0,0',
-      1,
-      { path: '168,208 210,216 258,198 340,198|168,208 204,240 250,246 336,246', color: 'darkRed' },
-    ],
+    ['antler', '250,150 344,150 282,226 376,226', 0.42],
+    ['antler', '238,150 332,150 270,226 364,226', 0.42, { isFlipped: true }],
+    ['car', '250,190 344,190 282,266 376,266', 0.9],
     [
       'slipper',
-      '126,278',
-      0.8,
-      { holds: [['elfBust', '-36,-22', 1.3, { arms: 'present', face: 'laugh' }]] },
+      '132,262',
+      0.88,
+      { holds: [['elfBust', '-44,-22', 1.25, { arms: 'cheer', face: 'laugh' }]] },
     ],
   ],
   'elf-bowling': [

@@ -7,13 +7,12 @@ export const CRAFT_COMPOSITIONS: Record<string, Composition> = {
     ['snowflake', '112,52 280,56 102,128', 1.5],
     [
       'stickyNote',
-      '294,132',
+      '298,132',
       1.3,
       { color: 'white', rotation: 8, holds: [['happyFace', '0,-2', 1.2]] },
     ],
-    ['elfSitting', '198,276', 1.18, { arms: 'present', face: 'content' }],
-    ['scrap', '96,256 120,282 290,280 70,280', 1.1, { spin: 65 }],
-    ['scissors', '318,248', 0.8, { rotation: 50 }],
+    ['elfSitting', '196,276', 1.18, { arms: 'present', face: 'content' }],
+    ['scrap', '90,250 104,282 296,280 66,274 316,250', 1.1, { spin: 65 }],
   ],
   'flattering-self-portrait': [
     'vanity',
@@ -90,20 +89,13 @@ export const CRAFT_COMPOSITIONS: Record<string, Composition> = {
     'lavender',
     [
       'elfStanding',
-      '196,276',
-      1.25,
-      {
-        arms: 'present',
-        headTilt: 0,
-        wears: [['foilHelmet', '0,0']],
-        holds: [
-          ['foilArmor', '0,0'],
-          ['woodenSpoon', '64,-34', 1.15, { rotation: 4 }],
-          ['shield', '-46,4', 0.95],
-        ],
-      },
+      '190,280',
+      1.2,
+      { arms: 'wide', wears: [['foilHelmet', '0,0', 1]], holds: [['foilArmor', '0,0']] },
     ],
-    ['sparkle', '96,90 110,54'],
+    ['woodenSpoon', '282,176', 1.3, { rotation: 3 }],
+    ['shield', '116,204', 1.3],
+    ['sparkle', '92,90 110,54'],
   ],
   'lunch-bag-chatterbox': [
     'couch',
@@ -295,7 +287,7 @@ export const CRAFT_COMPOSITIONS: Record<string, Composition> = {
   'forgot-the-door': [
     'rug',
     'ice',
-    ['elfBust', '200,240', 1.25, { face: 'puzzled' }],
+    ['elfBust', '200,216', 1.25, { arms: 'tucked', face: 'puzzled' }],
     [
       'brick',
       '116,282 172,282 228,282 284,282 116,256 172,256 228,256 284,256 116,230 172,230 228,230 284,230 116,204 172,204 228,204 284,204',
@@ -306,7 +298,7 @@ export const CRAFT_COMPOSITIONS: Record<string, Composition> = {
   'pom-pom-ice-cream-stand': [
     'counter',
     'mint',
-    ['elfStanding', '128,274', 1.18, { arms: 'present', holds: [['apron', '0,0']] }],
+    ['elfStanding', '120,274', 1.15, { arms: 'present' }],
     [
       'mug',
       '274,276',
@@ -356,10 +348,14 @@ export const CRAFT_COMPOSITIONS: Record<string, Composition> = {
   'impossible-ring': [
     'table',
     'lavender',
-    ['twistedRing', '266,196', 0.95],
-    ['elfSitting', '118,272', 1.12, { face: 'surprised', wears: [['dizzyEyes', '0,0']] }],
-    ['scissors', '280,270', 0.9, { rotation: -80 }],
-    ['question', '266,84', 1.2],
+    ['twistedRing', '270,222', 0.98],
+    [
+      'elfStanding',
+      '116,278',
+      1.12,
+      { arms: 'shrug', face: 'surprised', wears: [['dizzyEyes', '0,0']] },
+    ],
+    ['question', '270,100', 1.3],
   ],
   'note-in-pictures': [
     'kitchen',

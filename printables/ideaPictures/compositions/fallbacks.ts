@@ -60,15 +60,13 @@ export const CATEGORY_COMPOSITIONS: Record<IdeaCategory, Composition> = {
     'butter',
     [
       'elfStanding',
-      '190,276',
-      1.22,
+      '190,278',
+      1.2,
       {
         arms: 'present',
         face: 'laugh',
-        holds: [
-          ['apron', '0,0'],
-          ['cupcake', '72,-16', 1],
-        ],
+        wears: [['chefHat', '0,0']],
+        holds: [['cupcake', '72,-16', 1]],
       },
     ],
     ['apple', '88,272'],

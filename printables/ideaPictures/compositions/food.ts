@@ -27,14 +27,14 @@ export const FOOD_COMPOSITIONS: Record<string, Composition> = {
   'tiny-donut-shop': [
     'table',
     'blush',
-    ['elfStanding', '160,240', 1.12, { arms: 'present', holds: [['apron', '0,0']] }],
+    ['elfStanding', '156,250', 1.08, { arms: 'present', wears: [['chefHat', '0,0']] }],
+    ['note', '292,180', 1.4, { text: 'DONUTS', rotation: 5 }],
     [
       'plate',
-      '200,250',
+      '200,254',
       1.3,
       { holds: [['cerealRing', '-48,-11 -16,-12 16,-12 48,-11 -52,10 -18,11 18,11 52,10']] },
     ],
-    ['note', '296,166', 1.4, { text: 'DONUTS', rotation: 5 }],
   ],
   'marshmallow-bubble-bath': [
     'counter',
@@ -60,12 +60,12 @@ export const FOOD_COMPOSITIONS: Record<string, Composition> = {
   ],
   'heavy-lifter': [
     'rugFromAbove',
-    'butter',
+    'ice',
     [
       'elfSprawling',
-      '200,160',
-      1.25,
-      { arms: 'wide', face: 'puzzled', headTilt: -6, holds: [['barbell', '0,-12', 1.25]] },
+      '200,162',
+      1.3,
+      { arms: 'hold', face: 'puzzled', headTilt: -6, holds: [['barbell', '0,2', 1.2]] },
     ],
     ['drop', '112,84 290,96', 1.3],
   ],
@@ -171,11 +171,11 @@ export const FOOD_COMPOSITIONS: Record<string, Composition> = {
     'coffeeTable',
     'blush',
     ['bowl', '350,170', 0.85, { rotation: -104, color: 'red' }],
-    ['elfHead', '160,166', 1.15, { face: 'surprised', rotation: -10 }],
-    ['heap', '190,276', 1.15],
+    ['elfBust', '160,244', 1.15, { arms: 'cheer', face: 'surprised', rotation: -6 }],
+    ['heap', '184,280', 1.15],
     [
       'popcorn',
-      '110,250 150,224 196,216 240,230 180,256 226,262 274,252 262,196 258,150 64,276 326,274',
+      '110,250 146,228 196,220 240,234 180,258 226,264 274,254 262,196 258,150 64,276 326,274',
       1.15,
       { spin: 30 },
     ],
@@ -209,10 +209,9 @@ export const FOOD_COMPOSITIONS: Record<string, Composition> = {
   'broccoli-tree-farm': [
     'table',
     'lavender',
-    ['broccoli', '222,200 330,196', 0.8],
-    ['car', '272,290', 1.45],
-    ['broccoli', '270,218', 1.35],
-    ['tape', '0,0', 0.8, { path: '312,272 364,266' }],
+    ['broccoli', '210,214 338,218', 0.72],
+    ['car', '272,290', 1.45, { color: 'blue' }],
+    ['broccoli', '266,218', 1.4],
     ['elfStanding', '114,278', 1.1, { arms: 'cheer' }],
   ],
   'bagel-lifeguard': [
@@ -349,14 +348,8 @@ export const FOOD_COMPOSITIONS: Record<string, Composition> = {
     'mint',
     ['chairFront', '144,296', 1.15],
     [
-      'elfPerching',
-      '140,212',
-      1.1,
-      { arms: 'present', face: 'content', holds: [['apron', '0,-2', 0.9]] },
-    ],
-    [
       'page',
-      '276,170',
+      '282,166',
       1.3,
       {
         rotation: 6,
@@ -366,6 +359,12 @@ export const FOOD_COMPOSITIONS: Record<string, Composition> = {
           ['text', '0,40', 0.7, { text: 'SOLD OUT' }],
         ],
       },
+    ],
+    [
+      'elfPerching',
+      '146,212',
+      1.1,
+      { arms: 'present', face: 'content', wears: [['chefHat', '0,0']] },
     ],
   ],
   'flattest-pancakes': [

@@ -4,10 +4,13 @@ import {
   createOval,
   createPolyline,
   createScallops,
+  createStar,
   drawAccent,
   drawInk,
   drawShape,
   joinCurves,
+  type Knot,
+  mapRange,
   mirrorPart,
   transformPart,
 } from '@/printables/kit';
@@ -23,6 +26,7 @@ import {
   drawPuff,
   drawSymmetric,
   getCycleColor,
+  repeatPart,
 } from '../shapes';
 import type { PropCatalog } from './types';
 
@@ -49,15 +53,18 @@ export const COSTUMES = {
       ),
     ),
   tinselWig: () => [
-    drawShape(
-      createScallops(
-        createBlob('-40,-4! -62,-30 -48,-78 4,-96 54,-76 62,-30 40,-4! 24,-18 -24,-18'),
-        22,
-        0.7,
+    transformPart(
+      drawPolygon(
+        mapRange(29, (index): Knot => {
+          const angle = (index / 28 - 0.5) * 3.7;
+          const radius = index % 2 === 0 ? 72 : 56;
+          return [Math.sin(angle) * radius, -Math.cos(angle) * radius];
+        }),
+        'yellow',
       ),
-      'yellow',
+      { y: -32 },
     ),
-    drawLines('-40,-40 -32,-50|-22,-70 -12,-64|-8,-40 2,-48|16,-74 22,-64|30,-42 42,-48', 'white'),
+    repeatPart(drawAccent(createStar(0, 0, 9, 4), 'white'), '-34,-38 -10,-68 8,-34 32,-56'),
   ],
   foilHelmet: () => [
     drawBlob('4,-80! 14,-100 44,-100 66,-76 60,-52! 44,-56! 34,-66', 'red'),
@@ -76,10 +83,10 @@ export const COSTUMES = {
     drawShape(createHeart(0, 0, 14), 'red'),
   ],
   mane: () => [
-    transformPart(drawPuff(64, 62, 14, 'orange'), { y: 2 }),
-    drawOval(0, 3, 49, 47, 'yellow'),
-    mirrorPart(drawOval(28, -26, 11, 11, 'tan')),
-    drawOval(0, 6, 37, 31, 'skin'),
+    transformPart(drawPuff(58, 50, 14, 'orange'), { y: -8 }),
+    drawOval(0, -3, 46, 42, 'yellow'),
+    mirrorPart(drawOval(28, -28, 11, 11, 'tan')),
+    drawOval(0, 4, 37, 30, 'skin'),
     drawFace('grin'),
   ],
   whiskers: () => [
@@ -127,11 +134,6 @@ export const COSTUMES = {
     mirrorPart(drawInk(createOval(15, -102, 6.5, 10))),
     drawInk(createOval(0, -72, 8, 11)),
   ],
-  /** At the belt. */
-  apron: () => [
-    drawSymmetric('0,-5! 22,-5! 23,12 14,24 0,26'),
-    drawAccent(createHeart(0, 9, 7), 'red'),
-  ],
   /** Stands on its origin, 50 tall. */
   partyHat: ({ index, color = getCycleColor(index) }) => [
     drawBlob('0,-48! 18,0! 0,4 -18,0!', color),
@@ -151,5 +153,10 @@ export const COSTUMES = {
   blindfold: () => [
     drawBox(-41, -6, 82, 19, 'purple', 7),
     drawLines('-20,-3 -20,10|0,-3 0,10|20,-3 20,10', 'white'),
+  ],
+  chefHat: () => [
+    drawShape(createScallops(createOval(2, -68, 50, 20), 8)),
+    drawSymmetric('0,-54 40,-48! 45,-12! 0,-21'),
+    drawLines('-18,-48 -19,-32|0,-50 0,-34|18,-48 19,-32', 'silver'),
   ],
 } satisfies PropCatalog;

@@ -1,4 +1,4 @@
-import { mirrorPart, type Part, transformPart } from '@/printables/kit';
+import { flattenPart, mirrorPart, type Part, transformPart } from '@/printables/kit';
 import {
   drawCarryingMittens,
   drawElf,
@@ -6,7 +6,7 @@ import {
   drawElfHead,
   type ElfPose,
 } from '@/printables/parts/elf';
-import { drawLeg } from '@/printables/parts/elf/limbs';
+import { drawArm, drawLeg } from '@/printables/parts/elf/limbs';
 
 import { drawBox, drawOval, drawSymmetric } from '../shapes';
 import { type Gesture, GESTURES } from './gestures';
@@ -15,6 +15,16 @@ import type { PropCatalog, PropOptions } from './types';
 const BELT_Y = -55;
 const NECK_Y = -88;
 const NECK_TO_FACE_DISTANCE = 30;
+
+/** Repeats only the mitten in front, because a whole arm there would cover the collar. */
+function drawFrontMittens({ frontArms = [], leftArm, rightArm }: ElfPose): Part {
+  return frontArms.map((side) => {
+    const joints = side === 'left' ? leftArm : rightArm;
+    if (joints === undefined) return undefined;
+    const [, ...mittenMarks] = flattenPart(drawArm(side, joints));
+    return mittenMarks;
+  });
+}
 
 function drawPosedElf(
   options: PropOptions,
@@ -28,11 +38,12 @@ function drawPosedElf(
   return drawElf({
     ...pose,
     headTilt,
+    frontArms: [],
     expression: face,
     heldPart: [
       transformPart(headwear, { y: NECK_Y, rotation: headTilt }),
       transformPart(holds, { y: BELT_Y }),
-      arms === 'hold' && drawCarryingMittens(),
+      arms === 'hold' ? drawCarryingMittens() : drawFrontMittens(pose),
     ],
   });
 }
@@ -62,11 +73,11 @@ export const ELVES = {
       { leftLeg: '-15,-30 -22,-15', rightLeg: '22,-33 24,-14', toeSide: 'right' },
       'wide',
     ),
-  /** The face is at y -91. */
+  /** The face is at y -89. */
   elfSitting: (options) =>
     transformPart(
-      drawPosedElf(options, { leftLeg: '-27,-37 -45,-30', rightLeg: '27,-37 45,-30' }, 'lap'),
-      { y: 27 },
+      drawPosedElf(options, { leftLeg: '-28,-38 -47,-32', rightLeg: '28,-38 47,-32' }, 'lap'),
+      { y: 29 },
     ),
   /** The origin is the edge that it sits on, and the face is at y -78. */
   elfPerching: (options) =>

@@ -74,16 +74,6 @@ export const FURNITURE = {
     drawPolygon('-58,-94 58,-94 72,-66 -72,-66', 'tan', 4),
     drawBox(-73, -68, 146, 13, color, 5),
   ],
-  /** Seen from behind, with `holds` between the seat and the back. */
-  chairBack: ({ color = 'wood', holds }) => [
-    mirrorPart(drawBox(42, -70, 11, 58, color)),
-    drawPolygon('-54,-94 54,-94 68,-66 -68,-66', 'tan', 4),
-    holds,
-    drawBox(-68, -68, 136, 13, color, 5),
-    drawBox(-60, -92, 120, 11, color),
-    mirrorPart(drawBox(56, -226, 13, 226, color)),
-    drawBox(-74, -240, 148, 20, color, 9),
-  ],
   /** The glass spans x ±70 and y ±82. */
   mirror: ({ color = 'gold', holds }) => [
     drawBox(-80, -92, 160, 184, color, 50),

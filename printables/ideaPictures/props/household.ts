@@ -156,8 +156,11 @@ export const HOUSEHOLD = {
   ],
   /** Spans x ±200 and y ±56. */
   syrup: () => [
-    drawBlob('-200,0 -160,-44 -70,-46 20,-54 130,-46 200,-10 164,44 60,46 -40,58 -150,42', 'brown'),
-    drawLines('-174,-4 -160,-24 -132,-32|120,32 150,26 168,10|-60,44 -20,44', 'gold'),
+    drawBlob(
+      '-200,0 -160,-44 -70,-46 20,-54 130,-46 200,-10 164,44 60,46 -40,58 -150,42',
+      'orange',
+    ),
+    drawLines('-182,4 -172,22 -150,30|120,36 150,32 176,10|-50,46 -10,46', 'butter'),
   ],
   /** The origin is its hollow, which reflects what it `holds`. */
   bigSpoon: ({ holds }) => [

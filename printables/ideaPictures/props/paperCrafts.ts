@@ -96,7 +96,8 @@ export const PAPER_CRAFTS = {
     drawOval(19, -33, 6, 7),
   ],
   /** The right half. Its zigzag edge runs along x 0. */
-  heartRight: () => drawBlob('0,-24! 24,-46 52,-22 38,18 0,52! 8,30! -7,18! 8,4! -7,-10!', 'red'),
+  heartRight: () =>
+    drawBlob('0,-24! 24,-46 52,-22 38,18 0,52! 8,30! -7,18! 8,4! -7,-10!', 'darkRed'),
   heartLeft: () => drawBlob('0,-24! -24,-46 -52,-22 -38,18 0,52! 8,30! -7,18! 8,4! -7,-10!', 'red'),
   scarf: ({ color = 'red' }) => [
     drawPolygon('12,0 30,0 36,44 16,46', color),

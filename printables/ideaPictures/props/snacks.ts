@@ -24,6 +24,7 @@ import {
   drawDots,
   drawLines,
   drawOval,
+  drawPolygon,
   drawSymmetric,
   drawText,
   getCycleColor,
@@ -156,5 +157,11 @@ export const SNACKS = {
       ];
     }),
     drawDashedLine('0,-170 0,-200', 'darkRed'),
+  ],
+  /** Tipped over, with its neck to the right. */
+  syrupBottle: () => [
+    drawPolygon('-40,-22 14,-22 28,-8 44,-8 44,8 28,8 14,22 -40,22', 'brown', 6),
+    drawBox(-32, -13, 46, 26, 'cream'),
+    drawText('MAPLE', -9, 0, 8, 'ink'),
   ],
 } satisfies PropCatalog;

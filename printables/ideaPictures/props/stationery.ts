@@ -101,8 +101,8 @@ export const STATIONERY = {
   /** Links along `path`. */
   paperChain: ({ path = '' }) =>
     parseKnots(path).map(([x, y], index) => [
-      drawBox(x - 22, y - 13, 44, 26, getCycleColor(index), 12),
-      index % 2 === 0 && drawBox(x - 13, y - 5, 26, 10, 'cream', 5),
+      drawOval(x, y, 24, 15, getCycleColor(index)),
+      drawOval(x, y - 2, 16, 7, 'cream'),
     ]),
   /** Spans x ±130 and y ±30. */
   banner: (options) => [
