@@ -1,5 +1,16 @@
 export { AddPhotoButton } from './adding/AddPhotoButton';
 export { PermissionPanel } from './adding/PermissionPanel';
 export { PhotoImportHost } from './adding/PhotoImportHost';
+export { getAlbumDate } from './albumPhotos';
+export { PhotoGallery } from './detail/PhotoGallery';
+export { PhotoInfo } from './detail/PhotoInfo';
+export { PhotoToolbar } from './detail/PhotoToolbar';
+export { PhotoZoom } from './detail/PhotoZoom';
+export { usePhotoSequence } from './detail/usePhotoSequence';
+export { PhotoForm } from './editor/PhotoForm';
+export { usePhotoEditor } from './editor/usePhotoEditor';
+export { AlbumBrowser } from './grid/AlbumBrowser';
 export { DayPhotos } from './grid/DayPhotos';
+export { EmptyAlbum } from './grid/EmptyAlbum';
+export { PhotoTile } from './grid/PhotoTile';
 export { PhotoThumbnail } from './images/PhotoThumbnail';

@@ -4,6 +4,6 @@ import type { DevicePlatform } from '../device/platform';
 export type PhotoDependencies = Pick<CoreServices, 'storage' | 'session' | 'preferences'> & {
   platform: Pick<
     DevicePlatform,
-    'files' | 'photoPicker' | 'imageEncoder' | 'location' | 'crashReporter'
+    'files' | 'photoPicker' | 'imageEncoder' | 'location' | 'sharing' | 'crashReporter'
   >;
 };

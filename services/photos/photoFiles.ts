@@ -4,7 +4,7 @@ import type { PrintablePhoto } from '@/printables/documents';
 import { toFailure, toSuccess, UNAUTHORIZED_FAILURE, type Failure, type Result } from '../result';
 import type { PhotoDependencies } from './dependencies';
 import { PHOTO_JPEG_OPTIONS, UNDECODABLE_FAILURE } from './importPhoto';
-import type { PhotoStore } from './photoStore';
+import type { LocalPhoto, PhotoStore } from './photoStore';
 
 const NOT_UPLOADED: Failure = {
   kind: 'unavailable',
@@ -14,10 +14,14 @@ const NOT_DOWNLOADED: Failure = {
   kind: 'offline',
   message: 'The photo couldn’t be downloaded. Check your connection and try again.',
 };
+const NOT_SHARED: Failure = {
+  kind: 'unavailable',
+  message: 'Sharing couldn’t start. Please try again.',
+};
 
 /** Gives sharing and printing a photo's bytes, which both need on the device. */
 export function createPhotoFiles({ session, platform }: PhotoDependencies, store: PhotoStore) {
-  const { files, imageEncoder } = platform;
+  const { files, imageEncoder, sharing } = platform;
 
   /** A temporary copy of the queued file, or else of the server's. */
   async function getLocalPhotoUri(photo: Photo): Promise<Result<string>> {
@@ -57,5 +61,17 @@ export function createPhotoFiles({ session, platform }: PhotoDependencies, store
     }
   }
 
-  return { getLocalPhotoUri, loadPrintablePhoto };
+  function shareFile(uri: string): Promise<Result> {
+    return sharing.shareImage(uri).then(toSuccess, () => toFailure(NOT_SHARED));
+  }
+
+  return {
+    getLocalPhotoUri,
+    loadPrintablePhoto,
+    async sharePhoto(photo: Photo): Promise<Result> {
+      const file = await getLocalPhotoUri(photo);
+      return file.ok ? shareFile(file.value) : file;
+    },
+    shareRejectedPhoto: ({ fileName }: LocalPhoto) => shareFile(files.getPhotoUri(fileName)),
+  };
 }

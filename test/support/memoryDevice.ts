@@ -11,7 +11,7 @@ type LaunchOptions = {
   getNow?: () => Date;
 };
 
-function createMapStorage(entries: Map<string, string>, { beforeWrite }: LaunchOptions) {
+export function createMapStorage(entries: Map<string, string>, { beforeWrite }: LaunchOptions) {
   const storage: KeyValueStorage = {
     getAllKeys: async () => [...entries.keys()].sort(),
     getItem: async (key) => entries.get(key) ?? null,

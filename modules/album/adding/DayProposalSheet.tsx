@@ -51,7 +51,7 @@ export function DayProposalSheet({ proposals, failureMessage, onClose }: DayProp
     <Sheet
       isOpen
       title="Add to a day too?"
-      subtitle="Saved in your album. Adding a photo to the morning it’s for marks that day as done."
+      subtitle="Saved in your album. A day that gets a photo is marked done."
       cancelLabel="Album only"
       onClose={onClose}
       action={{

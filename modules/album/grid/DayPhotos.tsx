@@ -36,9 +36,7 @@ export function DayPhotos({ date }: DayPhotosProps) {
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         ListHeaderComponent={<AddPhotoTile date={date} style={styles.addTile} />}
-        renderItem={({ item }) => (
-          <PhotoTile photo={item} width={TILE_SIZE} height={TILE_SIZE} filter={filter} />
-        )}
+        renderItem={({ item }) => <PhotoTile photo={item} filter={filter} style={styles.tile} />}
         style={styles.list}
         contentContainerStyle={styles.content}
       />
@@ -50,6 +48,7 @@ const styles = StyleSheet.create({
   section: { gap: SPACE.sm },
   list: { marginHorizontal: -GUTTER },
   content: { gap: SPACE.sm, paddingHorizontal: GUTTER },
+  tile: { width: TILE_SIZE },
   addTile: {
     minWidth: TILE_SIZE,
     minHeight: TILE_SIZE,

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -14,12 +14,17 @@ import { useServices } from '@/hooks/useServices';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { getAlbumDate } from '../albumPhotos';
-import { PhotoThumbnail } from '../images/PhotoThumbnail';
+import { CroppedPhoto } from '../images/CroppedPhoto';
 import { STATUS_LABELS, usePhotoStatus } from '../images/usePhotoStatus';
 
-type PhotoTileProps = { photo: Photo; width: number; height: number; filter: PhotoFilter };
+type PhotoTileProps = {
+  photo: Photo;
+  filter: PhotoFilter;
+  isFullWidth?: boolean;
+  style: StyleProp<ViewStyle>;
+};
 
-export function PhotoTile({ photo, width, height, filter }: PhotoTileProps) {
+export function PhotoTile({ photo, filter, isFullWidth = false, style }: PhotoTileProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { photos } = useServices();
@@ -32,12 +37,16 @@ export function PhotoTile({ photo, width, height, filter }: PhotoTileProps) {
   ];
 
   return (
-    <View>
+    <View style={style}>
       <SpringPressable
         aria-label={nameParts.filter(Boolean).join(', ')}
         onPress={() => navigation.navigate('PhotoDetail', { photoId: photo.id, filter })}
       >
-        <PhotoThumbnail photo={photo} size={width} height={height} />
+        <CroppedPhoto
+          photo={photo}
+          variant={isFullWidth ? 'large' : 'medium'}
+          style={isFullWidth ? styles.landscape : styles.square}
+        />
         {photo.isFavorite && (
           <View style={styles.favorite}>
             <Icon name="heart" size={12} tone="onFill" />
@@ -59,6 +68,8 @@ export function PhotoTile({ photo, width, height, filter }: PhotoTileProps) {
 }
 
 const useStyles = createThemedStyles(({ tones }) => ({
+  square: { aspectRatio: 1 },
+  landscape: { aspectRatio: 4 / 3 },
   favorite: {
     position: 'absolute',
     top: SPACE.sm,

@@ -10,7 +10,7 @@ export function LocalImage({ fileName, contentFit }: LocalImageProps) {
   const { files } = useServices().platform;
   return (
     <Image
-      alt=""
+      accessibilityLabel=""
       source={{ uri: files.getPhotoUri(fileName) }}
       recyclingKey={fileName}
       contentFit={contentFit}

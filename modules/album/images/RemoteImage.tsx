@@ -36,7 +36,7 @@ export function RemoteImage({ url, contentFit }: RemoteImageProps) {
   return (
     <Image
       key={retryCount}
-      alt=""
+      accessibilityLabel=""
       source={source}
       contentFit={contentFit}
       cachePolicy="memory-disk"

@@ -1,0 +1,49 @@
+import { useRef } from 'react';
+import { ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
+
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { PinnedFooter } from '@/components/ui/PinnedFooter';
+
+import { FittedPhoto } from './FittedPhoto';
+import { PhotoStage } from './PhotoStage';
+
+type PhotoZoomProps = { photoId: string };
+
+const ZOOM_STEP_FACTOR = 2;
+
+export function PhotoZoom({ photoId }: PhotoZoomProps) {
+  const zoomRef = useRef<ResumableZoomRefType>(null);
+
+  function multiplyScale(factor: number) {
+    zoomRef.current?.zoom(zoomRef.current.getState().scale * factor);
+  }
+
+  return (
+    <>
+      <PhotoStage>
+        {(stageSize) => (
+          <ResumableZoom ref={zoomRef} extendGestures>
+            <FittedPhoto photoId={photoId} stageSize={stageSize} />
+          </ResumableZoom>
+        )}
+      </PhotoStage>
+      <PinnedFooter>
+        <ButtonRow>
+          <Button
+            label="Zoom out"
+            icon="zoom-out"
+            variant="secondary"
+            onPress={() => multiplyScale(1 / ZOOM_STEP_FACTOR)}
+          />
+          <Button
+            label="Zoom in"
+            icon="zoom-in"
+            variant="secondary"
+            onPress={() => multiplyScale(ZOOM_STEP_FACTOR)}
+          />
+        </ButtonRow>
+      </PinnedFooter>
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { useConfirm } from '@/components/ui/useConfirm';
+import { useRequest } from '@/components/useRequest';
+import { RADII } from '@/constants/radii';
+import { SPACE } from '@/constants/spacing';
+import { useServices } from '@/hooks/useServices';
+import type { LocalPhoto } from '@/services/photos/photoStore';
+
+import { LocalImage } from '../images/LocalImage';
+
+type RejectedPhotoCardProps = { photo: LocalPhoto };
+
+/** A file whose record was rejected. It may be the only copy, so the user decides its fate. */
+export function RejectedPhotoCard({ photo }: RejectedPhotoCardProps) {
+  const { photos } = useServices();
+  const confirm = useConfirm();
+  const { runRequest } = useRequest();
+
+  async function deletePhoto(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: 'Delete this photo?',
+      message: 'It never reached the album, so Merrynook has no other copy.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) await photos.discardPhoto(photo.id);
+  }
+
+  return (
+    <Card edgeTone="cranberry" style={styles.card}>
+      <View style={styles.summary}>
+        <View style={styles.thumbnail}>
+          <LocalImage fileName={photo.fileName} contentFit="cover" />
+        </View>
+        <View style={styles.texts}>
+          <Text variant="bodyStrong">Only on this phone</Text>
+          <Text variant="small" tone="muted">
+            {photo.message}
+          </Text>
+        </View>
+      </View>
+      <ButtonRow>
+        <Button
+          label="Retry"
+          variant="tinted"
+          isCompact
+          onPress={() => void photos.retryPhoto(photo.id)}
+        />
+        <Button
+          label="Share"
+          variant="secondary"
+          isCompact
+          onPress={() => void runRequest(() => photos.shareRejectedPhoto(photo))}
+        />
+        <Button label="Delete" variant="danger" isCompact onPress={() => void deletePhoto()} />
+      </ButtonRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.md },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  thumbnail: { width: 64, height: 64, overflow: 'hidden', borderRadius: RADII.control },
+  texts: { flex: 1 },
+});
