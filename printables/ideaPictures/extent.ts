@@ -4,18 +4,16 @@ export type Extent = { left: number; top: number; right: number; bottom: number 
 
 /** Bounds the control points, which is looser than the kit's `getBounds` and much faster. */
 export function getExtent(curves: readonly Curve[]): Extent {
-  const extent = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
+  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
   for (const curve of curves) {
     for (const segment of curve.segments) {
-      for (const point of segment) {
-        if (point[0] < extent.left) extent.left = point[0];
-        if (point[0] > extent.right) extent.right = point[0];
-        if (point[1] < extent.top) extent.top = point[1];
-        if (point[1] > extent.bottom) extent.bottom = point[1];
-      }
+      left = Math.min(left, segment[0][0], segment[1][0], segment[2][0], segment[3][0]);
+      right = Math.max(right, segment[0][0], segment[1][0], segment[2][0], segment[3][0]);
+      top = Math.min(top, segment[0][1], segment[1][1], segment[2][1], segment[3][1]);
+      bottom = Math.max(bottom, segment[0][1], segment[1][1], segment[2][1], segment[3][1]);
     }
   }
-  return extent;
+  return { left, top, right, bottom };
 }
 
 export function isOverlapping(first: Extent, second: Extent): boolean {

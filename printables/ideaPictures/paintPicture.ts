@@ -1,4 +1,11 @@
-import { createSvg, type Curve, flattenPart, getItem, PALETTE, type Part } from '@/printables/kit';
+import {
+  createSvg,
+  type Curve,
+  flattenPart,
+  PALETTE,
+  type Part,
+  type Point,
+} from '@/printables/kit';
 import type { CurveMark } from '@/printables/kit/marks';
 import { isStraight } from '@/printables/kit/pathData';
 
@@ -32,34 +39,28 @@ function formatAttributes({ kind, color }: CurveMark): string {
   return fill;
 }
 
-function formatPair(x: number, y: number): string {
-  return y < 0 ? `${x}${y}` : `${x} ${y}`;
+function formatOffset(point: Point, originX: number, originY: number): string {
+  const x = Math.round(point[0] * RESOLUTION) - originX;
+  const y = Math.round(point[1] * RESOLUTION) - originY;
+  return `${x} ${y}`;
 }
 
-function snapCoordinate(value: number): number {
-  return Math.round(value * RESOLUTION);
-}
-
+/** Writes relative commands between rounded points, so rounding errors do not accumulate. */
 function formatCurve(curve: Curve): string {
   let data = '';
-  let cursorX = 0;
-  let cursorY = 0;
+  let cursorX = NaN;
+  let cursorY = NaN;
   for (const segment of curve.segments) {
-    const startX = snapCoordinate(segment[0][0]);
-    const startY = snapCoordinate(segment[0][1]);
-    if (data === '') data = `M${formatPair(startX, startY)}`;
-    else if (startX !== cursorX || startY !== cursorY) data += `L${formatPair(startX, startY)}`;
+    const x = Math.round(segment[0][0] * RESOLUTION);
+    const y = Math.round(segment[0][1] * RESOLUTION);
+    if (x !== cursorX || y !== cursorY) data += `${data === '' ? 'M' : 'L'}${x} ${y}`;
 
-    const points = isStraight(segment) ? [segment[3]] : [segment[1], segment[2], segment[3]];
-    let separator = points.length === 1 ? 'l' : 'c';
-    for (const point of points) {
-      cursorX = snapCoordinate(point[0]);
-      cursorY = snapCoordinate(point[1]);
-      // A minus sign also separates two operands.
-      if (separator !== ' ' || cursorX >= startX) data += separator;
-      data += formatPair(cursorX - startX, cursorY - startY);
-      separator = ' ';
-    }
+    cursorX = Math.round(segment[3][0] * RESOLUTION);
+    cursorY = Math.round(segment[3][1] * RESOLUTION);
+    const command = isStraight(segment)
+      ? 'l'
+      : `c${formatOffset(segment[1], x, y)} ${formatOffset(segment[2], x, y)} `;
+    data += `${command}${cursorX - x} ${cursorY - y}`;
   }
   return data;
 }
@@ -71,14 +72,15 @@ function findBatch(
   extent: Extent,
   isLine: boolean,
 ): Batch | undefined {
-  for (let index = batches.length - 1; index >= 0; index--) {
-    const batch = getItem(batches, index);
-    const hasSameStyle = batch.attributes === attributes;
-    if (hasSameStyle && isLine) return batch;
-    if (batch.extents.some((other) => isOverlapping(extent, other))) return undefined;
-    if (hasSameStyle) return batch;
-  }
-  return undefined;
+  let index = batches.length - 1;
+  while (index >= 0 && batches[index]?.attributes !== attributes) index--;
+  if (index < 0) return undefined;
+
+  // Lines of one style may cross each other within a path, but fills may not.
+  const isBlocked = batches
+    .slice(isLine ? index + 1 : index)
+    .some((batch) => batch.extents.some((other) => isOverlapping(extent, other)));
+  return isBlocked ? undefined : batches[index];
 }
 
 export function listCurveMarks(part: Part): CurveMark[] {
@@ -102,8 +104,9 @@ export function paintPicture(part: Part): string {
   }
 
   const paths = batches.map(({ attributes, data }) => `<path${attributes} d="${data}"/>`).join('');
+  // A minus sign separates two operands by itself, so the space before it is removed.
   return createSvg({ width: PICTURE_WIDTH * RESOLUTION, height: PICTURE_HEIGHT * RESOLUTION }, [
     `<g fill="none" stroke="${PALETTE.ink}" stroke-width="${OUTLINE_WIDTH}" ` +
-      `stroke-linecap="round" stroke-linejoin="round">${paths}</g>`,
+      `stroke-linecap="round" stroke-linejoin="round">${paths.replaceAll(' -', '-')}</g>`,
   ]);
 }

@@ -1,72 +1,32 @@
-import { flattenPart, mirrorPart, type Part, transformPart } from '@/printables/kit';
-import {
-  drawCarryingMittens,
-  drawElf,
-  drawElfHat,
-  drawElfHead,
-  type ElfPose,
-} from '@/printables/parts/elf';
-import { drawArm, drawLeg } from '@/printables/parts/elf/limbs';
+import { mirrorPart, type Part, transformPart } from '@/printables/kit';
+import { drawElfHat } from '@/printables/parts/elf';
+import { NECK_Y } from '@/printables/parts/elf/elf';
 
 import { drawBox, drawOval, drawSymmetric } from '../shapes';
-import { type Gesture, GESTURES } from './gestures';
+import { drawPosedElf, getHead, getLeg } from './posedElf';
 import type { PropCatalog, PropOptions } from './types';
-
-const BELT_Y = -55;
-const NECK_Y = -88;
-const NECK_TO_FACE_DISTANCE = 30;
-
-/** Repeats only the mitten in front, because a whole arm there would cover the collar. */
-function drawFrontMittens({ frontArms = [], leftArm, rightArm }: ElfPose): Part {
-  return frontArms.map((side) => {
-    const joints = side === 'left' ? leftArm : rightArm;
-    if (joints === undefined) return undefined;
-    const [, ...mittenMarks] = flattenPart(drawArm(side, joints));
-    return mittenMarks;
-  });
-}
-
-function drawPosedElf(
-  options: PropOptions,
-  stance: ElfPose,
-  defaultGesture: Gesture = 'rest',
-): Part {
-  const { arms = defaultGesture, face = 'grin', holds, wears } = options;
-  const pose: ElfPose = { ...GESTURES[arms], ...stance };
-  const headTilt = options.headTilt ?? pose.headTilt;
-  const headwear = transformPart(wears, { y: -NECK_TO_FACE_DISTANCE });
-  return drawElf({
-    ...pose,
-    headTilt,
-    frontArms: [],
-    expression: face,
-    heldPart: [
-      transformPart(headwear, { y: NECK_Y, rotation: headTilt }),
-      transformPart(holds, { y: BELT_Y }),
-      arms === 'hold' ? drawCarryingMittens() : drawFrontMittens(pose),
-    ],
-  });
-}
 
 function drawLowerBody(leftLeg: string, rightLeg: string): Part {
   return [
-    drawLeg('left', leftLeg, 'left', false),
-    drawLeg('right', rightLeg, 'right', false),
+    getLeg('left', leftLeg),
+    getLeg('right', rightLeg),
     drawSymmetric('0,-76! 21,-76! 25,-56 32,-41! 0,-39', 'green'),
     drawBox(-25, -63, 50, 9, 'chocolate'),
     drawBox(-8, -65, 16, 13, 'gold'),
   ];
 }
 
-function drawHead({ face = 'grin', wears }: PropOptions): Part {
-  return [drawElfHead({ expression: face }), wears];
+function drawHead({ face, wears }: PropOptions): Part {
+  return [getHead(face), wears];
 }
 
 /** The elf's stances. What it `holds` has its origin at the belt. */
 export const ELVES = {
   /** The face is at y -118. */
-  elfStanding: (options) => drawPosedElf(options, {}),
-  elfDancing: (options) => drawPosedElf(options, { rightLeg: '24,-34 40,-23' }, 'cheer'),
+  elfStanding: (options) =>
+    drawPosedElf(options, { leftLeg: '-12,-30 -12,-14', rightLeg: '12,-30 12,-14' }),
+  elfDancing: (options) =>
+    drawPosedElf(options, { leftLeg: '-12,-30 -12,-14', rightLeg: '24,-34 40,-23' }, 'cheer'),
   elfWalking: (options) =>
     drawPosedElf(
       options,
@@ -146,6 +106,6 @@ export const ELVES = {
   /** Only the legs, sitting. */
   elfLap: () => transformPart(drawLowerBody('-27,-34 -46,-24', '27,-34 46,-24'), { y: 22 }),
   /** Without legs, for a container. The hem is at the origin, and the face at y -78. */
-  elfBust: (options) => transformPart(drawPosedElf(options, { hasLegs: false }), { y: 40 }),
+  elfBust: (options) => transformPart(drawPosedElf(options, {}), { y: 40 }),
   elfHat: () => drawElfHat(),
 } satisfies PropCatalog;

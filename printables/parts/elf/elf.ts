@@ -30,8 +30,6 @@ export type ElfPose = {
   frontArms?: readonly Side[];
   /** Points both shoes one way. By default they point outward. */
   toeSide?: Side;
-  /** False for an elf inside something that is too small to hide its legs. */
-  hasLegs?: boolean;
 };
 
 export type ElfOptions = ElfPose &
@@ -41,8 +39,8 @@ export type ElfOptions = ElfPose &
   };
 
 const SIDES: readonly Side[] = ['left', 'right'];
-const NECK_Y = -88;
-const NECK_TO_FACE_DISTANCE = 30;
+export const NECK_Y = -88;
+export const NECK_TO_FACE_DISTANCE = 30;
 
 export const ELF_POSES = {
   stand: {},
@@ -65,7 +63,7 @@ export const ELF_POSES = {
   },
 } as const satisfies Record<string, ElfPose>;
 
-function drawTunic(): Part {
+export function drawTunic(): Part {
   return [
     drawShape(createSymmetricBlob('0,-92 16,-88 22,-70 25,-56 32,-41! 0,-39'), 'green'),
     drawShape(createBlob('-23.4,-63! 0,-61 23.4,-63! 25.7,-54! 0,-52 -25.7,-54!'), 'chocolate'),
@@ -85,7 +83,6 @@ export function drawElf({
   headTilt = 0,
   frontArms = [],
   toeSide,
-  hasLegs = true,
   heldPart,
   isPlain = false,
   ...headOptions
@@ -95,8 +92,8 @@ export function drawElf({
     y: -NECK_TO_FACE_DISTANCE,
   });
   return [
-    hasLegs && drawLeg('left', leftLeg, toeSide ?? 'left', isPlain),
-    hasLegs && drawLeg('right', rightLeg, toeSide ?? 'right', isPlain),
+    drawLeg('left', leftLeg, toeSide ?? 'left', isPlain),
+    drawLeg('right', rightLeg, toeSide ?? 'right', isPlain),
     SIDES.filter((side) => !frontArms.includes(side)).map((side) => arms[side]),
     drawTunic(),
     transformPart(head, { y: NECK_Y, rotation: headTilt }),
