@@ -7,6 +7,7 @@ export type CalendarDate = string;
 export type ClockTime = string;
 
 const NOON: ClockTime = '12:00';
+const EARLIEST_WAKE_TIME: ClockTime = '05:00';
 
 // Midnight is skipped by daylight saving in some zones; noon exists on every date.
 function parseAtNoon(date: CalendarDate) {
@@ -29,6 +30,10 @@ export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
   return toCalendarDate(parseAtNoon(date).add(dayCount, 'day').toDate());
 }
 
+export function addYears(date: CalendarDate, yearCount: number): CalendarDate {
+  return toCalendarDate(parseAtNoon(date).add(yearCount, 'year').toDate());
+}
+
 /** Negative when `to` is before `from`. */
 export function countDaysBetween(from: CalendarDate, to: CalendarDate): number {
   return parseAtNoon(to).diff(parseAtNoon(from), 'day');
@@ -46,6 +51,15 @@ export function isWeekday(date: CalendarDate): boolean {
 export function getMorningDate(instant: Date): CalendarDate {
   const date = toCalendarDate(instant);
   return toClockTime(instant) < NOON ? date : addDays(date, 1);
+}
+
+/**
+ * Returns the latest morning on which the children have looked for the elf: 07:00 and 21:00 on the
+ * 6th and 00:30 on the 7th all give the 6th.
+ */
+export function getLastMorningDate(instant: Date): CalendarDate {
+  const date = toCalendarDate(instant);
+  return toClockTime(instant) < EARLIEST_WAKE_TIME ? addDays(date, -1) : date;
 }
 
 /** The inverse of getMorningDate: the instant at which `time` occurs in the night before `date`. */

@@ -1,7 +1,12 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { getMorningDate, toCalendarDate, type CalendarDate } from '@/domain/dates';
+import {
+  getLastMorningDate,
+  getMorningDate,
+  toCalendarDate,
+  type CalendarDate,
+} from '@/domain/dates';
 
 const CLOCK_CHECK_INTERVAL_MS = 30_000;
 
@@ -23,4 +28,9 @@ export function useToday(): CalendarDate {
 /** The date of the current plan: today before noon, and tomorrow from noon. */
 export function useMorningDate(): CalendarDate {
   return useSyncExternalStore(subscribeToClock, () => getMorningDate(new Date()));
+}
+
+/** Today, except in the small hours, when it is still yesterday. */
+export function useLastMorningDate(): CalendarDate {
+  return useSyncExternalStore(subscribeToClock, () => getLastMorningDate(new Date()));
 }

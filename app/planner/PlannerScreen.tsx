@@ -3,6 +3,7 @@ import { TabScreen } from '@/components/ui/TabScreen';
 import { formatDate } from '@/domain/dates';
 import { useFamilyData } from '@/hooks/useFamilyData';
 import { DayList, SeasonProgress, TonightSection, useSeasonDays } from '@/modules/planner';
+import { SeasonTools } from '@/modules/season';
 
 export function PlannerScreen() {
   const days = useSeasonDays();
@@ -22,6 +23,7 @@ export function PlannerScreen() {
       <DayList days={days}>
         <TonightSection days={days} />
         <SeasonProgress days={days} />
+        <SeasonTools />
       </DayList>
     </TabScreen>
   );

@@ -7,6 +7,7 @@ import {
   addDays,
   countDaysBetween,
   formatDate,
+  getLastMorningDate,
   getMorningDate,
   getNightInstant,
   toClockTime,
@@ -46,6 +47,13 @@ describeInEachTimeZone('dates', (timeZone) => {
   ])('maps %s to the morning of %s', (localTime, expected) => {
     expect(getMorningDate(new Date(localTime))).toBe(expected);
   });
+
+  it.each(['2027-12-06T05:00', '2027-12-06T21:00', '2027-12-07T04:59'])(
+    'counts December 6 as the last morning at %s',
+    (localTime) => {
+      expect(getLastMorningDate(new Date(localTime))).toBe('2027-12-06');
+    },
+  );
 
   it('maps a time in the night before a date back to that date and time', () => {
     assertProperty(

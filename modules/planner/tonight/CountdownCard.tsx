@@ -7,6 +7,7 @@ import { SPACE } from '@/constants/spacing';
 import { formatDate } from '@/domain/dates';
 import { useFamilyData } from '@/hooks/useFamilyData';
 import { useToday } from '@/hooks/useToday';
+import { StorageSpotNote } from '@/modules/season';
 
 import { formatCountdown } from './countdown';
 
@@ -36,6 +37,7 @@ export function CountdownCard() {
         </View>
         <Mascot scene="sleeping" size={MASCOT_SIZE} />
       </View>
+      <StorageSpotNote />
     </Card>
   );
 }

@@ -8,6 +8,7 @@ import { listStatusTransitions } from '@/domain/status';
 import { isEffortless } from '@/domain/suggestions';
 import { useToday } from '@/hooks/useToday';
 import { AddPhotoButton } from '@/modules/album';
+import { StorageSpotNote } from '@/modules/season';
 
 import { OccasionButton } from '../actions/OccasionButton';
 import { QuickAction } from '../actions/QuickAction';
@@ -32,6 +33,7 @@ export function TonightCard({ day }: TonightCardProps) {
     <Card role="region" aria-label="Tonight" style={styles.card}>
       <TonightHeader date={date} status={status} />
       <TonightSpot day={day} />
+      {occasion === 'arrival' && <StorageSpotNote />}
       {plan && <TonightDetails plan={plan} />}
       <View style={styles.actions}>
         {plan ? (

@@ -1,0 +1,15 @@
+import { Button } from '@/components/ui/Button';
+import { DetailScreen } from '@/components/ui/DetailScreen';
+import { NextSeasonFields, useNextSeasonForm } from '@/modules/season';
+
+export function NextSeasonScreen() {
+  const { form, submitForm, isSubmitting } = useNextSeasonForm();
+  return (
+    <DetailScreen
+      title="Next season"
+      footer={<Button label="Start next season" isLoading={isSubmitting} onPress={submitForm} />}
+    >
+      <NextSeasonFields form={form} />
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+
+import { IdeaPicture } from '@/components/IdeaPicture';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { SPACE } from '@/constants/spacing';
+import { formatDate } from '@/domain/dates';
+
+import { ElfNote } from '../ElfNote';
+import type { DayContents } from '../seasonContents';
+import { PhotoStrip } from './PhotoStrip';
+
+type PastDayCardProps = { day: DayContents };
+
+const PICTURE_SIZE = 56;
+
+export function PastDayCard({ day: { date, plan, photos } }: PastDayCardProps) {
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <IdeaPicture ideaId={plan?.ideaId ?? null} width={PICTURE_SIZE} height={PICTURE_SIZE} />
+        <View style={styles.texts}>
+          <Text variant="caption" tone="muted">
+            {[formatDate(date, 'medium'), plan?.location].filter(Boolean).join(' · ')}
+          </Text>
+          <Text variant="subheading" headingLevel={3}>
+            {plan?.spotTitle ?? 'Photos'}
+          </Text>
+        </View>
+      </View>
+      {plan?.elfNote ? <ElfNote text={plan.elfNote} /> : null}
+      {photos.length > 0 && <PhotoStrip photos={photos} filter={{ dayDate: date }} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  texts: { flex: 1 },
+});
