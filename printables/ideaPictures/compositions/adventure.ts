@@ -310,7 +310,7 @@ export const ADVENTURE_COMPOSITIONS: Record<string, Composition> = {
       'stickyNote',
       '80,70 78,160 90,246 150,268',
       1.1,
-      { text: 'C|U|R|T', rotation: -18, spin: 12 },
+      { text: 'T|A|C|R', rotation: -18, spin: 12 },
     ],
   ],
   'who-wrapped-the-elf': [

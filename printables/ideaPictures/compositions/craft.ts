@@ -317,7 +317,7 @@ export const CRAFT_COMPOSITIONS: Record<string, Composition> = {
       'tornPiece',
       '86,214 132,262 204,268 272,262 318,210',
       1.1,
-      { text: 'SN|OW|ME|HA|N!', rotation: -24, spin: 13 },
+      { text: 'SN|CA|OW|RR|OT', rotation: -24, spin: 13 },
     ],
   ],
   'window-puzzle': [

@@ -245,7 +245,7 @@ export const SILLY_COMPOSITIONS: Record<string, Composition> = {
       1.15,
       { arms: 'hips', face: 'smile', wears: [['roosterComb', '0,0']] },
     ],
-    ['egg', '84,268', 1],
+    ['musicNote', '86,150 96,70', 1.2],
     ['speechFromLeft', '302,84', 1, { text: 'CLUCK!' }],
   ],
   'waiting-for-it-to-hatch': [

@@ -7,7 +7,7 @@ import type { Expression } from '@/printables/parts/face';
 import { type Gesture, GESTURES } from './gestures';
 import type { PropOptions } from './types';
 
-// The shared `drawElf` would be half of a picture's drawing time. All pictures together use only a
+// The shared `drawElf` would be the slowest part of a picture. All pictures together use only a
 // few dozen different heads and limbs, so this assembles the same elf from cached ones.
 
 const BELT_Y = -55;
