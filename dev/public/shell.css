@@ -17,6 +17,15 @@ body {
   display: flex;
 }
 
+/*
+ * On a phone a covered screen keeps its layout. Under React Navigation's `display: none`, FlashList
+ * would measure every row as empty, mount them all and lose its scroll position.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* A desktop window gets a phone-width column. Up to this width, tablets included, is all app. */
 @media (min-width: 901px) {
   html {

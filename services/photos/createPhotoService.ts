@@ -63,10 +63,11 @@ export function createPhotoService(dependencies: PhotoDependencies) {
     const owner = selectOwner(state);
     const hasNewOwner = !shallow(owner, current?.queue.owner);
     const hasReconnected = isOffline(previous) && !isOffline(state);
+    const hasChanges = state.data !== previous.data || state.alerts !== previous.alerts;
     if (hasNewOwner) closeContext('suspended');
     if (hasNewOwner && owner) openContext(owner);
     if (hasReconnected) current?.queue.clearBackoffs();
-    if (hasNewOwner || hasReconnected || state.data !== previous.data) void flushUploads();
+    if (hasNewOwner || hasReconnected || hasChanges) void flushUploads();
   }
 
   return {

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 
+import { createDialogGuard } from '../device/dialogGuard';
 import type { PickedPhoto } from '../device/platform';
 import { getFamilyPrefix } from '../storage/keys';
 import { parseStoredValue } from '../storage/keyValueStorage';
@@ -36,6 +37,7 @@ export function createPhotoImporter(
   const { photoPicker } = platform;
   const dayLinkKey = `${getFamilyPrefix(queue.owner.userId, queue.owner.familyId)}picker-day-link`;
   const importMutex = new Mutex();
+  const runUnlessOpen = createDialogGuard();
 
   async function importPhotos(photos: PickedPhoto[], options: ImportOptions): Promise<void> {
     if (photos.length === 0) return;
@@ -58,9 +60,13 @@ export function createPhotoImporter(
     if (isCamera && !(await photoPicker.requestCameraPermission()).isGranted)
       return 'permissionDenied';
 
-    // Android may kill the app while the picker is open.
-    await storage.setItem(dayLinkKey, JSON.stringify(dayLink));
-    const photos = await (isCamera ? photoPicker.takePhoto() : photoPicker.pickPhotos());
+    const photos = await runUnlessOpen(async () => {
+      // Android may kill the app while the picker is open.
+      await storage.setItem(dayLinkKey, JSON.stringify(dayLink));
+      return isCamera ? photoPicker.takePhoto() : photoPicker.pickPhotos();
+    });
+    // A double tap must leave the stored link to the picker that is open.
+    if (!photos) return 'finished';
     await Promise.all([
       storage.removeItem(dayLinkKey),
       importPhotos(photos, { dayLink, isJustTaken: isCamera }),

@@ -5,7 +5,6 @@ import {
   chooseFiles,
   createSampleFile,
   expectPictureLoaded,
-  getButton,
   getTiles,
   NIGHT_TIME,
   OFF_SEASON_TIME,
@@ -15,7 +14,6 @@ import {
   createParent,
   createPlan,
   expect,
-  expectNoAxeViolations,
   fetchRecords,
   openApp,
   resumeApp,
@@ -24,6 +22,7 @@ import {
   test,
   type Parent,
 } from './support';
+import { auditScreen, getButton } from './support/accountSteps';
 
 async function createParentWithPlan(): Promise<Parent> {
   const parent = await createParent();
@@ -102,16 +101,13 @@ test('acceptance 6: a denied camera leads to an explanation with Open settings',
   await openAlbum(page, await createParent(), OFF_SEASON_TIME);
   await setPermission(page, 'camera', 'denied');
   await expect(page.getByRole('heading', { name: 'No photos yet' })).toBeVisible();
-  await expectNoAxeViolations(page);
-  await saveScreenshots(page, 'album-empty');
+  await auditScreen(page, 'album-empty');
 
   await getButton(page, 'Add photo').click();
-  await expectNoAxeViolations(page);
-  await saveScreenshots(page, 'album-source');
+  await auditScreen(page, 'album-source');
   await getButton(page, 'Camera').click();
   await expect(page.getByRole('heading', { name: 'Merrynook can’t use the camera' })).toBeVisible();
-  await expectNoAxeViolations(page);
-  await saveScreenshots(page, 'album-permission');
+  await auditScreen(page, 'album-permission');
   await getButton(page, 'Open settings').click();
 
   await expect(page.getByRole('dialog', { name: 'System settings' })).toBeVisible();
@@ -140,8 +136,7 @@ test('the Album proposes the next morning, and completes it only when asked', as
       photos: [{ takenOn: '2026-12-02', dayDate: null }],
       dayPlans: [{ status: 'planned' }],
     });
-  await expectNoAxeViolations(page);
-  await saveScreenshots(page, 'album-proposal');
+  await auditScreen(page, 'album-proposal');
 
   await getButton(page, 'Add to Dec 3').click();
 
@@ -158,8 +153,7 @@ test('a 413 marks the photo as failed, and Retry uploads it', async ({ page }) =
   await addPhotos(page, 'Library', await Promise.all([0, 1, 2].map(createSampleFile)));
   await expect(getTiles(page, 'Uploaded')).toHaveCount(2);
   await expect(getTiles(page, 'Failed')).toContainText('Failed');
-  await expectNoAxeViolations(page);
-  await saveScreenshots(page, 'album-failed');
+  await auditScreen(page, 'album-failed');
 
   await getButton(page, 'Retry').click();
 
@@ -176,8 +170,7 @@ test('a photo over the quota stays on the device until Retry adds it', async ({ 
   await expect(page.getByRole('dialog')).toContainText('The album is full.');
   await page.keyboard.press('Escape');
   await expect(page.getByText('Only on this phone')).toBeVisible();
-  await expectNoAxeViolations(page);
-  await saveScreenshots(page, 'album-rejected');
+  await auditScreen(page, 'album-rejected');
 
   await getButton(page, 'Retry').click();
 

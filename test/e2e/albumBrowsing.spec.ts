@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
 
+import { listSeasonDates } from '@/domain/season';
+
 import {
   createPhotoRecord,
   createPhotos,
   expectPictureLoaded,
-  getButton,
   getTiles,
   openAlbum,
   uploadSample,
@@ -15,7 +16,6 @@ import {
   createParent,
   createPlan,
   expect,
-  expectNoAxeViolations,
   fetchRecords,
   resumeApp,
   saveScreenshots,
@@ -24,6 +24,7 @@ import {
   takeSharedItem,
   test,
 } from './support';
+import { answerSheet, auditScreen, getButton } from './support/accountSteps';
 
 const FIRST_NOTE = 'Mia spotted him before the lights were even on.';
 
@@ -61,8 +62,7 @@ test('the Album groups by day and filters by child or favorites', async ({ page 
     'Dec 24, 2025',
   ]);
   await expectPictureLoaded(getTiles(page).first());
-  await expectNoAxeViolations(page);
-  await saveScreenshots(page, 'album-grid');
+  await auditScreen(page, 'album-grid');
 
   await page.getByRole('radio', { name: 'Favorites' }).click();
   await expect(getTiles(page)).toHaveCount(1);
@@ -72,6 +72,23 @@ test('the Album groups by day and filters by child or favorites', async ({ page 
   await page.getByRole('radio', { name: 'Leo' }).click();
   await expect(page.getByRole('heading', { name: 'No photos of Leo yet' })).toBeVisible();
   await saveScreenshots(page, 'album-no-matches');
+});
+
+test('the grid stays virtualized and keeps its position while a photo is open', async ({
+  page,
+}) => {
+  const parent = await createParent();
+  const dates = listSeasonDates(parent.family);
+  await Promise.all(dates.map((takenOn) => createPhotoRecord(parent, { takenOn })));
+  await openAlbum(page, parent);
+  await getTiles(page).first().hover();
+  await page.mouse.wheel(0, 1500);
+
+  await getTiles(page, 'Dec 19').click();
+  await getButton(page, 'Back').click();
+
+  await expect(getTiles(page, 'Dec 19')).toBeInViewport();
+  expect(await getTiles(page).count()).toBeLessThan(dates.length / 2);
 });
 
 test('deleting a child removes their filter and tags, and keeps the photos', async ({ page }) => {
@@ -90,8 +107,7 @@ test('a photo’s tags, favorite, note, date and linked day are saved', async ({
   const parent = await openFirstPhoto(page);
   await page.getByRole('checkbox', { name: 'Mia' }).click();
   await getButton(page, 'Favorite').click();
-  await expectNoAxeViolations(page);
-  await saveScreenshots(page, 'album-detail');
+  await auditScreen(page, 'album-detail');
 
   await getButton(page, 'Edit').click();
   await page.getByRole('textbox', { name: 'Note' }).fill('Flour everywhere');
@@ -102,8 +118,7 @@ test('a photo’s tags, favorite, note, date and linked day are saved', async ({
     .getByRole('dialog', { name: 'Linked day' })
     .getByRole('button', { name: /December 5/ })
     .click();
-  await expectNoAxeViolations(page);
-  await saveScreenshots(page, 'album-editor');
+  await auditScreen(page, 'album-editor');
   await getButton(page, 'Save').click();
 
   await expect(page.getByText('Morning of Dec 5')).toBeVisible();
@@ -121,10 +136,11 @@ test('a photo’s tags, favorite, note, date and linked day are saved', async ({
 
 test('a swipe and the arrow buttons move between photos', async ({ page }) => {
   await openFirstPhoto(page);
+  const y = (await getPicture(page).boundingBox())!.y + 100;
 
-  await getPicture(page).hover({ force: true, position: { x: 370, y: 100 } });
+  await page.mouse.move(370, y);
   await page.mouse.down();
-  await page.mouse.move(20, (await getPicture(page).boundingBox())!.y + 100, { steps: 8 });
+  await page.mouse.move(20, y, { steps: 8 });
   await page.mouse.up();
   await expect(page.getByText('2 of 4')).toBeVisible();
 
@@ -163,8 +179,7 @@ test('buttons zoom in and out without a gesture', async ({ page }) => {
 
   await getButton(page, 'Zoom in').click();
   await expect.poll(() => getPictureWidth(page)).toBeCloseTo(fittedWidth * 2);
-  await expectNoAxeViolations(page);
-  await saveScreenshots(page, 'album-zoom');
+  await auditScreen(page, 'album-zoom');
   await getButton(page, 'Zoom out').click();
   await expect.poll(() => getPictureWidth(page)).toBeCloseTo(fittedWidth);
 });
@@ -189,7 +204,7 @@ test('deleting a photo asks first and leaves its day done', async ({ page }) => 
   await getTiles(page, 'Dec 1,').click();
 
   await getButton(page, 'Delete').click();
-  await getButton(page.getByRole('dialog', { name: 'Delete this photo?' }), 'Delete').click();
+  await answerSheet(page, 'Delete this photo?', 'Delete');
 
   await expect(getTiles(page)).toHaveCount(3);
   await expect

@@ -5,24 +5,17 @@ import { compareByCreation } from '@/domain/familyData';
 import type { Photo } from '@/domain/records';
 import { createApiClient } from '@/test/support/apiClient';
 
-import {
-  addPhotos,
-  getButton,
-  getTiles,
-  OFF_SEASON_TIME,
-  openAlbum,
-  type ImageFile,
-} from './album/support';
+import { addPhotos, getTiles, OFF_SEASON_TIME, openAlbum, type ImageFile } from './album/support';
 import {
   createParent,
   expect,
-  expectNoAxeViolations,
   fetchRecords,
   saveScreenshots,
   takeSharedItem,
   test,
   type Parent,
 } from './support';
+import { auditScreen, getButton } from './support/accountSteps';
 
 const EXIF_ROTATE_90_CLOCKWISE = 6;
 // The browser build of expo-image-manipulator resamples in JavaScript.
@@ -100,8 +93,7 @@ test('a truncated file is explained, and the rest of its batch is added', async 
   await expect(page.getByRole('dialog')).toContainText(
     '1 photo couldn’t be added. The file is damaged',
   );
-  await expectNoAxeViolations(page);
-  await saveScreenshots(page, 'album-damaged');
+  await auditScreen(page, 'album-damaged');
   await getButton(page, 'OK').click();
   await expect(getTiles(page, 'Uploaded')).toHaveCount(1);
 });

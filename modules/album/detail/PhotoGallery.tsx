@@ -10,6 +10,7 @@ import { FIXED_LAYOUT_MAX_FONT_SCALE } from '@/constants/typeScale';
 
 import { FittedPhoto } from './FittedPhoto';
 import { PhotoStage } from './PhotoStage';
+import { ZOOM_OPTIONS } from './zoomOptions';
 
 type PhotoGalleryProps = {
   photoIds: string[];
@@ -32,6 +33,7 @@ export function PhotoGallery({ photoIds, index, onIndexChange }: PhotoGalleryPro
       <PhotoStage>
         {(stageSize) => (
           <Gallery
+            {...ZOOM_OPTIONS}
             ref={galleryRef}
             data={photoIds}
             initialIndex={index}

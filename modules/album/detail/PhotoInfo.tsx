@@ -11,6 +11,7 @@ import type { Photo } from '@/domain/records';
 
 import { ChildTags } from './ChildTags';
 import { UploadBanner } from './UploadBanner';
+import { UploadChip } from './UploadChip';
 
 type PhotoInfoProps = { photo: Photo | undefined };
 
@@ -44,6 +45,7 @@ export function PhotoInfo({ photo }: PhotoInfoProps) {
               />
             )}
             {coordinates && <Chip icon="map-pin" label={coordinates} />}
+            <UploadChip photo={photo} />
           </ChipRow>
           <Text tone={photo.note ? 'default' : 'muted'}>
             {photo.note || 'No note yet. Tap Edit to add one.'}

@@ -7,11 +7,7 @@ type PhotoStageProps = { children: (stageSize: LayoutRectangle) => ReactNode };
 export function PhotoStage({ children }: PhotoStageProps) {
   const [size, setSize] = useState<LayoutRectangle>();
   return (
-    <View
-      // A screen that is covered by another one reports an empty layout.
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
-      style={styles.stage}
-    >
+    <View onLayout={(event) => setSize(event.nativeEvent.layout)} style={styles.stage}>
       {size && children(size)}
     </View>
   );

@@ -7,6 +7,7 @@ import { PinnedFooter } from '@/components/ui/PinnedFooter';
 
 import { FittedPhoto } from './FittedPhoto';
 import { PhotoStage } from './PhotoStage';
+import { ZOOM_OPTIONS } from './zoomOptions';
 
 type PhotoZoomProps = { photoId: string };
 
@@ -23,7 +24,7 @@ export function PhotoZoom({ photoId }: PhotoZoomProps) {
     <>
       <PhotoStage>
         {(stageSize) => (
-          <ResumableZoom ref={zoomRef} extendGestures>
+          <ResumableZoom {...ZOOM_OPTIONS} ref={zoomRef} extendGestures>
             <FittedPhoto photoId={photoId} stageSize={stageSize} />
           </ResumableZoom>
         )}

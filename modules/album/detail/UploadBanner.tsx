@@ -10,7 +10,7 @@ import { STATUS_LABELS, usePhotoStatus } from '../images/usePhotoStatus';
 
 type UploadBannerProps = { photo: Photo };
 
-/** Explains any status but `uploaded`. */
+/** Explains why a picture is absent, or why it was not sent. */
 export function UploadBanner({ photo }: UploadBannerProps) {
   const { retryPhoto } = useServices().photos;
   const status = usePhotoStatus(photo);
@@ -20,18 +20,10 @@ export function UploadBanner({ photo }: UploadBannerProps) {
   const title = STATUS_LABELS[status];
 
   switch (status) {
-    case 'uploaded':
-      return null;
     case 'queued':
     case 'uploading':
-      return (
-        <Banner
-          tone="warning"
-          icon="upload-cloud"
-          title={title}
-          message="Safe on this phone until it’s sent."
-        />
-      );
+    case 'uploaded':
+      return null;
     case 'failed':
       return (
         <Banner

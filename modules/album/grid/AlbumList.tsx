@@ -18,6 +18,9 @@ type AlbumListProps = {
   emptyPanel: ReactElement;
 };
 
+// About two rows beyond each edge.
+const DRAW_DISTANCE = 240;
+
 // The list recycles a row, and estimates its height, only within its type.
 function getRowType(row: AlbumRow): string | number {
   return row.type === 'photos' ? row.photos.length : row.type;
@@ -37,6 +40,7 @@ export function AlbumList({ filter, header, emptyPanel }: AlbumListProps) {
       data={rows}
       keyExtractor={(row) => row.key}
       getItemType={getRowType}
+      drawDistance={DRAW_DISTANCE}
       renderItem={({ item: row }) =>
         row.type === 'heading' ? (
           <DayHeading row={row} />

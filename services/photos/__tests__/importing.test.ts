@@ -141,6 +141,19 @@ test('a photo taken while Android killed the app reaches its day at the next lau
   expect(app.getData().photos).toMatchObject([DAY_LINK]);
 });
 
+test('a double tap does not lose the day of the camera that is open', async () => {
+  const killedApp = await launchPhotoApp();
+  killedApp.platform.photoPicker.takePhoto
+    .mockReturnValueOnce(new Promise(() => {}))
+    .mockResolvedValue([]);
+  await killedApp.takePhoto(DAY_LINK);
+  await killedApp.takePhoto(DAY_LINK);
+
+  const app = await killedApp.launchApp({ pendingPhotos: [PICKED_PHOTO] });
+
+  expect(app.getData().photos).toMatchObject([DAY_LINK]);
+});
+
 test('a pending picker result that this user did not request is ignored', async () => {
   const app = await (await launchPhotoApp()).launchApp({ pendingPhotos: [PICKED_PHOTO] });
   expect(app.getData().photos).toEqual([]);

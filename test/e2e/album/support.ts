@@ -7,6 +7,7 @@ import type { OperationInput } from '@/domain/operations';
 import { createUploadForm } from '@/test/support/apiClient';
 
 import { callApi, expect, openApp, sendOperation, type Parent } from '../support';
+import { getButton } from '../support/accountSteps';
 
 export type ImageFile = { name: string; mimeType: string; buffer: Buffer };
 
@@ -16,9 +17,6 @@ type PhotoFields = Partial<OperationInput<'createPhoto'>>;
 export const NIGHT_TIME = '2026-12-02T22:40';
 /** No day is proposed for a photo that is added at this time. */
 export const OFF_SEASON_TIME = '2026-11-20T09:00';
-
-export const getButton = (scope: Page | Locator, name: string) =>
-  scope.getByRole('button', { name, exact: true });
 
 export const getTiles = (page: Page, namePart = '') =>
   page.getByRole('button', { name: new RegExp(`^Photo from .*${namePart}`) });
