@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { toCalendarDate } from '@/domain/dates';
-import type { FamilyData } from '@/domain/familyData';
+import { findById, type FamilyData } from '@/domain/familyData';
 import type { Operation } from '@/domain/operations';
 import type { AuthorizedBackend, Backend } from '@/services/backend/backend';
 import { createHttpBackend } from '@/services/backend/httpBackend';
 import type { Result } from '@/services/result';
 
-import { renderSamplePhoto } from './samplePhotos';
+import { renderIdeaPhoto } from './samplePhotos';
 import {
   createChildOperations,
   createFillOperation,
@@ -26,6 +26,12 @@ async function requireSuccess<Value>(request: Promise<Result<Value>>): Promise<V
   return result.value;
 }
 
+async function pullFamilyData(member: AuthorizedBackend, familyId: string): Promise<FamilyData> {
+  const changes = await requireSuccess(member.getChanges(familyId, null));
+  if (!changes) throw new Error('A pull without a cursor returned no records');
+  return changes.records;
+}
+
 /** Returns all of the family's data after `operations`. */
 async function sendOperations(
   member: AuthorizedBackend,
@@ -36,14 +42,16 @@ async function sendOperations(
     const request = { familyId, operation, operationId: randomUUID(), cursor: '' };
     await requireSuccess(member.sendOperation(request));
   }
-  const changes = await requireSuccess(member.getChanges(familyId, null));
-  if (!changes) throw new Error('A pull without a cursor returned no records');
-  return changes.records;
+  return pullFamilyData(member, familyId);
 }
 
+/** Each sample photo shows the idea that is planned on its day. */
 async function uploadSamplePhotos(member: AuthorizedBackend, familyId: string): Promise<void> {
-  for (const [index, { mediaId }] of SAMPLE_PHOTOS.entries()) {
-    const file = await renderSamplePhoto(index);
+  const { photos, dayPlans } = await pullFamilyData(member, familyId);
+  const sampleMediaIds = SAMPLE_PHOTOS.map((photo) => photo.mediaId);
+  for (const { mediaId, dayPlanId } of photos) {
+    if (!sampleMediaIds.includes(mediaId)) continue;
+    const file = await renderIdeaPhoto(findById(dayPlans, dayPlanId)?.ideaId ?? null);
     await requireSuccess(member.uploadMedia({ familyId, mediaId, file }));
   }
 }

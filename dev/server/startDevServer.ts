@@ -16,7 +16,7 @@ import { createDiskMediaStore } from '@/server/src/media/diskMediaStore';
 import { createLocalPushGateway } from './localPushGateway';
 import { createTerminalMailer } from './terminalMailer';
 
-export const MIGRATIONS_DIRECTORY = path.join(__dirname, '../../server/migrations');
+const MIGRATIONS_DIRECTORY = path.join(__dirname, '../../server/migrations');
 
 // Tests run many servers against one PostgreSQL, which allows 100 connections by default.
 const POOL_SIZE = 4;

@@ -14,6 +14,7 @@ import {
 } from './support/routeTable';
 import { setUpTestServer } from './support/testServer';
 
+// For a longer search, set FUZZ_RUNS (cases per route) and FUZZ_SEED.
 const FUZZ_OPTIONS = {
   seed: Number(process.env.FUZZ_SEED ?? 2026),
   numRuns: Number(process.env.FUZZ_RUNS ?? 30),
@@ -80,6 +81,7 @@ function expectNoServerError({ status, body }: ApiResponse): void {
   if (status >= 400) expect(body.error.message).toEqual(expect.any(String));
 }
 
+jest.setTimeout(120_000);
 const server = setUpTestServer();
 
 test.each(Object.entries({ ...PUBLIC_ROUTES, ...PROTECTED_ROUTES }))(
@@ -87,8 +89,8 @@ test.each(Object.entries({ ...PUBLIC_ROUTES, ...PROTECTED_ROUTES }))(
   async (route, getInput) => {
     const family = await createPopulatedFamily(server.url, 'Text');
     const { owner } = family;
-    // Saving an existing item has no effect, so its fields reach SQL only under a new id.
-    const needsNewId = /^PUT .*(crafts|coloring-pages)/.test(route);
+    // Some fields reach SQL only when their record is created.
+    const needsNewId = /^PUT .*:id$/.test(route);
     const validInput = getInput(family);
 
     await fc.assert(

@@ -6,7 +6,7 @@ export type MediaFiles = Record<MediaVariant, Buffer>;
 
 export type MediaKey = { familyId: string; mediaId: string };
 
-export type Upload = {
+type Upload = {
   /** A temporary directory that belongs to this upload alone. */
   directory: string;
   /** Flushes `files` to disk. This is the slow step, and needs no lock. */

@@ -122,7 +122,15 @@ export const PROTECTED_ROUTES: RouteTable = {
 
   'PUT /families/:familyId/day-plans/:id': ({ planId: id, planDate: date, ideaId }) => ({
     params: { id },
-    body: { date, ideaId, spotTitle: 'Sled', steps: ['Sit.'], reminderAt: '2026-12-04T21:00:00Z' },
+    body: {
+      date,
+      ideaId,
+      spotTitle: 'Sled',
+      steps: ['Sit.'],
+      reminderAt: '2026-12-04T21:00:00Z',
+      status: 'set',
+      hiddenAt: '2026-12-04T22:00:00Z',
+    },
   }),
   'PATCH /families/:familyId/day-plans/:id': ({ planId: id }) => ({
     params: { id },
