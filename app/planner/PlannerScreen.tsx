@@ -1,16 +1,13 @@
 import { TabHeaderActions } from '@/components/TabHeaderActions';
 import { TabScreen } from '@/components/ui/TabScreen';
-import { formatDate } from '@/domain/dates';
+import { formatSeason } from '@/domain/season';
 import { useFamilyData } from '@/hooks/useFamilyData';
 import { DayList, SeasonProgress, TonightSection, useSeasonDays } from '@/modules/planner';
 import { SeasonTools } from '@/modules/season';
 
 export function PlannerScreen() {
   const days = useSeasonDays();
-  const subtitle = useFamilyData(
-    ({ family }) =>
-      `${family.elfName} · ${formatDate(family.seasonStart, 'short')} – ${formatDate(family.seasonEnd, 'full')}`,
-  );
+  const subtitle = useFamilyData(({ family }) => `${family.elfName} · ${formatSeason(family)}`);
 
   return (
     <TabScreen

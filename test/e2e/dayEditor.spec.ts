@@ -13,6 +13,7 @@ import {
   takeSharedItem,
   test,
 } from './support';
+import { getButton, getField } from './support/accountSteps';
 import { expectDay, fetchPlan, getDayCard } from './support/planner';
 
 const PLAN = {
@@ -27,9 +28,6 @@ const PLAN = {
   steps: ['Tape a paper strip between two chairs.', 'Hang your elf halfway down.'],
   elfNote: 'Wheee! Look out below!',
 };
-
-const getField = (page: Page, name: string) => page.getByRole('textbox', { name });
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 /** Opens the editor of PLAN on the evening before its date. */
 async function openEditor(page: Page) {

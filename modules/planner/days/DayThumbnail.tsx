@@ -4,17 +4,19 @@ import { View } from 'react-native';
 import { IdeaPicture } from '@/components/IdeaPicture';
 import { Icon } from '@/components/ui/Icon';
 import { RADII } from '@/constants/radii';
+import type { DayPlan, Photo } from '@/domain/records';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { PhotoThumbnail } from '@/modules/album';
 
-import type { SeasonDay } from './seasonDays';
-
 type DayThumbnailProps = {
-  day: Pick<SeasonDay, 'plan' | 'coverPhoto'>;
+  day: { plan?: Pick<DayPlan, 'ideaId'>; coverPhoto?: Photo };
   size: number;
   /** False leaves the frame blank, for a row that is far off screen. */
   isEnabled?: boolean;
 };
+
+// Distinct from a null ideaId, which has a generic picture.
+const NO_PICTURE = false;
 
 /** The day's photo, or else its idea's picture. */
 export function DayThumbnail({
@@ -23,17 +25,18 @@ export function DayThumbnail({
   isEnabled = true,
 }: DayThumbnailProps) {
   const styles = useStyles();
+  const needsIdeaPicture = isEnabled && plan !== undefined && !coverPhoto;
   // A picture is far heavier than the text beside it, so it follows in a low-priority render.
-  const isPictureShown = useDeferredValue(isEnabled && plan !== undefined, false);
+  const pictureIdeaId = useDeferredValue(needsIdeaPicture ? plan.ideaId : NO_PICTURE, NO_PICTURE);
 
   return (
     <View
       style={[styles.frame, plan ? styles.filled : styles.empty, { width: size, height: size }]}
     >
       {!plan && <Icon name="plus" tone="muted" />}
-      {isPictureShown && coverPhoto && <PhotoThumbnail photo={coverPhoto} size={size} />}
-      {isPictureShown && plan && !coverPhoto && (
-        <IdeaPicture ideaId={plan.ideaId} width={size} height={size} />
+      {isEnabled && coverPhoto && <PhotoThumbnail photo={coverPhoto} size={size} />}
+      {needsIdeaPicture && pictureIdeaId !== NO_PICTURE && (
+        <IdeaPicture ideaId={pictureIdeaId} width={size} height={size} />
       )}
     </View>
   );

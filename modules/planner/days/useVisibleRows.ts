@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -17,6 +17,9 @@ export function useVisibleRows(
   const [visibleRows, setVisibleRows] = useState({ first: -1, last: -1 });
   const { height } = useWindowDimensions();
 
+  const updateVisibleRows = (rows: typeof visibleRows) =>
+    startTransition(() => setVisibleRows(rows));
+
   useAnimatedReaction(
     () => ({
       first: countRowsAbove(rowLayout.get(), scrollOffset.get() + topInset) - 1,
@@ -24,7 +27,7 @@ export function useVisibleRows(
     }),
     (rows, previousRows) => {
       const hasChanged = rows.first !== previousRows?.first || rows.last !== previousRows.last;
-      if (hasChanged) scheduleOnRN(setVisibleRows, rows);
+      if (hasChanged) scheduleOnRN(updateVisibleRows, rows);
     },
   );
 

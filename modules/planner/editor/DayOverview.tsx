@@ -1,7 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { IdeaPicture } from '@/components/IdeaPicture';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
@@ -11,6 +10,7 @@ import { getDayStatus, listStatusTransitions } from '@/domain/status';
 import { useToday } from '@/hooks/useToday';
 
 import { StatusButtons } from '../actions/StatusButtons';
+import { DayThumbnail } from '../days/DayThumbnail';
 import { STATUS_APPEARANCE } from '../statusAppearance';
 import type { DayEditor } from './useDayEditor';
 
@@ -26,7 +26,7 @@ export function DayOverview({ editor: { date, form, currentPlan } }: DayOverview
   return (
     <Card role="group" aria-label="Status" style={styles.card}>
       <View style={styles.row}>
-        <IdeaPicture ideaId={ideaId} width={PICTURE_SIZE} height={PICTURE_SIZE} />
+        <DayThumbnail day={{ plan: { ideaId } }} size={PICTURE_SIZE} />
         <View style={styles.texts}>
           <Chip {...STATUS_APPEARANCE[getDayStatus(currentPlan, today)]} />
           <Text variant="bodyStrong">Morning of {formatDate(date, 'short')}</Text>
