@@ -7,7 +7,7 @@ const LIVING_ROOM: Scene = {
     horizonY: 190,
     slots: [
       [INDOOR.ornaments, 162, 29, 1],
-      [INDOOR.centerpieces, 158, 206, 0.86],
+      [['decoratedTree'], 154, 204, 0.8],
       [['wavingElf', 'elfWithGift'], 73, 250, 1.04],
       [INDOOR.pets, 163, 255, 0.76],
     ],
