@@ -45,3 +45,8 @@ export function formatSeason({ seasonStart, seasonEnd }: Season): string {
   const startFormat = getYear(seasonStart) === getYear(seasonEnd) ? 'short' : 'full';
   return `${formatDate(seasonStart, startFormat)} – ${formatDate(seasonEnd, 'full')}`;
 }
+
+/** Returns "2026", or "2026–2027" if the season crosses New Year. */
+export function formatSeasonYears({ seasonStart, seasonEnd }: Season): string {
+  return [...new Set([getYear(seasonStart), getYear(seasonEnd)])].join('–');
+}

@@ -1,6 +1,7 @@
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import type { ScreenProps } from '@/constants/routes';
-import { formatSeasonYears, PastSeasonDays } from '@/modules/season';
+import { formatSeasonYears } from '@/domain/season';
+import { PastSeasonDays } from '@/modules/season';
 
 export function PastSeasonScreen({ route }: ScreenProps<'PastSeason'>) {
   const { season } = route.params;

@@ -8,7 +8,7 @@ import type { MascotScene } from '@/printables/mascot';
 
 type MascotHeadingProps = { scene: MascotScene; eyebrow?: string; title: string; message: string };
 
-const MASCOT_SIZE = 96;
+const MASCOT_SIZE = 92;
 
 export function MascotHeading({ scene, eyebrow, title, message }: MascotHeadingProps) {
   return (

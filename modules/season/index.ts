@@ -19,7 +19,6 @@ export { useNextSeasonForm } from './recap/useNextSeasonForm';
 export { BreakTiles } from './rescue/BreakTiles';
 export { RescueGuide } from './rescue/RescueGuide';
 export { SituationList } from './rescue/SituationList';
-export { formatSeasonYears } from './seasonContents';
 export { SeasonTools } from './SeasonTools';
 export { SupplyList } from './supplies/SupplyList';
 export { useSupplies } from './supplies/useSupplies';

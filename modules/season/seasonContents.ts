@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween, getYear, type CalendarDate } from '@/domain/dates';
+import { addDays, countDaysBetween, type CalendarDate } from '@/domain/dates';
 import { compareByCreation, type FamilyData } from '@/domain/familyData';
 import type { DayPlan, Photo } from '@/domain/records';
 import { isInSeason, listSeasonDates, type Season } from '@/domain/season';
@@ -55,9 +55,4 @@ export function getSeasonContents(
 
 export function listAllPhotos({ days, otherPhotos }: SeasonContents): Photo[] {
   return [...days.flatMap((day) => day.photos), ...otherPhotos];
-}
-
-/** Returns "2026", or "2026–2027" if the season crosses New Year. */
-export function formatSeasonYears({ seasonStart, seasonEnd }: Season): string {
-  return [...new Set([getYear(seasonStart), getYear(seasonEnd)])].join('–');
 }

@@ -36,6 +36,17 @@ test('a missed plan that was marked hidden swaps with tonight’s after midnight
     .toEqual(['12-06 Zipline, set', '12-07 Snow angel, planned']);
 });
 
+test('a missed plan moves to the next free day', async ({ page }) => {
+  const parent = await openRescue(page, BREAKFAST_TIME, [
+    { date: '2026-12-06', spotTitle: 'Zipline' },
+    { date: '2026-12-07', spotTitle: 'Snow angel' },
+  ]);
+  await clickButtons(page, "The elf didn't move", 'Move to the next free day');
+  await expect
+    .poll(() => fetchPlanSummaries(parent))
+    .toEqual(['12-07 Snow angel, planned', '12-08 Zipline, planned']);
+});
+
 test('a rescue note goes on an empty day, and Undo takes a second one back', async ({ page }) => {
   const parent = await openRescue(page, BREAKFAST_TIME, []);
   const fetchNote = async () => (await fetchPlan(parent, '2026-12-07'))?.elfNote;

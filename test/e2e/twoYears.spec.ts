@@ -137,7 +137,9 @@ test('two years: a family plans, hides, photographs, misses a night, prints, rol
     const titles = firstYearPlans.map((plan) => plan.spotTitle);
     await expect(getPreview(page, 'season plan').locator('h2')).toHaveText(titles);
 
-    await clickButtons(page, 'Back', 'Keepsake book', 'Make the book', 'Print');
+    await clickButtons(page, 'Back', 'Keepsake book');
+    await expect(page.getByRole('radio', { name: '2026' })).toBeChecked();
+    await clickButtons(page, 'Make the book', 'Print');
     expect((await takePrintedDocument(page)).html).toContain('data:image/jpeg');
     const book = getPreview(page, 'keepsake book');
     for (const title of titles) await expect(book).toContainText(title);

@@ -6,10 +6,10 @@ import { Icon } from '@/components/ui/Icon';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/spacing';
-import { formatSeason, type Season } from '@/domain/season';
+import { formatSeason, formatSeasonYears, type Season } from '@/domain/season';
 import { PhotoThumbnail } from '@/modules/album';
 
-import { formatSeasonYears, listAllPhotos } from '../seasonContents';
+import { listAllPhotos } from '../seasonContents';
 import { SeasonStatistics } from '../SeasonStatistics';
 import { useSeasonContents } from '../useSeasonContents';
 

@@ -6,10 +6,10 @@ import { EmptyPanel } from '@/components/ui/EmptyPanel';
 import { SingleChoiceChips } from '@/components/ui/SingleChoiceChips';
 import { GUTTER } from '@/constants/layout';
 import { SPACE } from '@/constants/spacing';
+import { formatSeasonYears } from '@/domain/season';
 import { buildKeepsakeDocument } from '@/printables/documents';
 import { drawMascot } from '@/printables/mascot';
 
-import { formatSeasonYears } from '../seasonContents';
 import { getPreviewContents, hasContents, toPrintablePages } from './keepsakeContents';
 import { MissingPhotoList } from './MissingPhotoList';
 import type { Keepsake } from './useKeepsake';

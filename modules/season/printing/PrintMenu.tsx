@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 
-import { Mascot } from '@/components/Mascot';
+import { Drawing } from '@/components/ui/Drawing';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { Tile } from '@/components/ui/Tile';
 import type { Tone } from '@/constants/palette';
-import type { MascotScene } from '@/printables/mascot';
+import { drawMascot, type MascotScene } from '@/printables/mascot';
 
 import { TileRow } from '../TileRow';
 import { LETTER_TITLES } from './letterTemplates';
@@ -18,15 +19,15 @@ type DocumentTileProps = {
   onPress: () => void;
 };
 
-const MASCOT_SIZE = 108;
-
 function DocumentTile({ scene, ...tileProps }: DocumentTileProps) {
+  // The drawing follows the first paint.
+  const isDrawn = useDeferredValue(true, false);
   return (
     <Tile
       {...tileProps}
       aria-label={tileProps.title}
-      pictureAspectRatio={1.25}
-      picture={<Mascot scene={scene} size={MASCOT_SIZE} />}
+      pictureAspectRatio={1.3}
+      picture={isDrawn && <Drawing svg={drawMascot(scene)} width="100%" height="84%" />}
     />
   );
 }

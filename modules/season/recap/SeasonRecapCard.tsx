@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { SPACE } from '@/constants/spacing';
+import { formatSeasonYears } from '@/domain/season';
 import { useFamilyData } from '@/hooks/useFamilyData';
 
 import { MascotHeading } from '../MascotHeading';
-import { formatSeasonYears } from '../seasonContents';
 import { SeasonStatistics } from '../SeasonStatistics';
 import { useCurrentSeason } from '../useCurrentSeason';
 import { useSeasonContents } from '../useSeasonContents';

@@ -64,7 +64,7 @@ export function MissedPlanSection() {
         <SettingsRow
           icon="repeat"
           label="Swap with tonight’s"
-          description={`Do it tonight instead of “${swappablePlan.spotTitle}”`}
+          description={`“${swappablePlan.spotTitle}” goes to ${formatDate(missedPlan.date, 'short')}, and can be moved again later`}
           onPress={() => movePlan(missedPlan, swappablePlan.date)}
         />
       )}

@@ -38,8 +38,18 @@ function SupplyProgress({ state: { supplies, period } }: SupplyListProps) {
   );
 }
 
-function NoSuppliesPanel() {
+function NoSuppliesPanel({ state: { hasSeasonSupplies, setRange } }: SupplyListProps) {
   const navigation = useNavigation();
+  if (hasSeasonSupplies) {
+    return (
+      <EmptyPanel
+        drawing={drawMascot('sleeping')}
+        title="An easy week"
+        message="These seven days need no props, but later ones do."
+        action={{ label: 'Show the whole season', onPress: () => setRange('season') }}
+      />
+    );
+  }
   return (
     <EmptyPanel
       drawing={drawMascot('planner')}
@@ -77,7 +87,7 @@ export function SupplyList({ state }: SupplyListProps) {
         windowSize={5}
         contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
         ListHeaderComponent={supplies.length > 0 ? <SupplyProgress state={state} /> : null}
-        ListEmptyComponent={NoSuppliesPanel}
+        ListEmptyComponent={<NoSuppliesPanel state={state} />}
         renderSectionHeader={({ section }) => (
           <View style={styles.heading}>
             <SectionHeading

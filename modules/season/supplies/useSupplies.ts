@@ -20,6 +20,7 @@ export function useSupplies() {
   const [range, setRange] = useState<SupplyRange>('week');
   const period = getSupplyPeriod(season, morningDate, range);
   const supplies = listSupplies(plans, period, findPropByName);
+  const restOfSeason = getSupplyPeriod(season, morningDate, 'season');
 
   function shareList() {
     sharing
@@ -33,6 +34,7 @@ export function useSupplies() {
     period,
     supplies,
     shareList,
+    hasSeasonSupplies: listSupplies(plans, restOfSeason, findPropByName).length > 0,
     isBeforeSeason: morningDate < season.seasonStart,
   };
 }

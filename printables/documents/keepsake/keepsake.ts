@@ -1,5 +1,5 @@
 import { type CalendarDate, formatDate, getYear } from '@/domain/dates';
-import type { Season } from '@/domain/season';
+import { formatSeasonYears, type Season } from '@/domain/season';
 
 import {
   createDocument,
@@ -54,12 +54,10 @@ export function buildKeepsakeDocument(
   setup: PageSetup,
 ): PrintableDocument {
   const sheet = SHEET_SIZES[setup.paperSize];
-  const startYear = getYear(keepsake.season.seasonStart);
-  const endYear = getYear(keepsake.season.seasonEnd);
-  const years = startYear === endYear ? `${startYear}` : `${startYear}–${endYear}`;
+  const years = formatSeasonYears(keepsake.season);
   return createDocument(
     {
-      fileName: `Keepsake book ${startYear}`,
+      fileName: `Keepsake book ${getYear(keepsake.season.seasonStart)}`,
       styles: COVER_STYLES + ENTRY_STYLES,
       body: [
         renderCover({ ...keepsake, years }, sheet),
