@@ -86,7 +86,7 @@ const FORMAT_OPTIONS = {
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 type FormatName = keyof typeof FORMAT_OPTIONS;
-export type DateFormat = Exclude<FormatName, 'time'>;
+type DateFormat = Exclude<FormatName, 'time'>;
 
 const formatters: Partial<Record<FormatName, Intl.DateTimeFormat>> = {};
 

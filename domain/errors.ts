@@ -18,7 +18,7 @@ const STATUS_BY_CODE = {
   unavailable: 503,
 } as const;
 
-export type ErrorCode = keyof typeof STATUS_BY_CODE;
+type ErrorCode = keyof typeof STATUS_BY_CODE;
 
 /** Messages by field path, such as `{ "props.0.name": "…" }`. */
 export type FieldErrors = Record<string, string>;

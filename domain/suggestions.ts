@@ -9,7 +9,7 @@ import { isInSeason, type Season } from './season';
 const QUICK_SCENE_MINUTES = 5;
 const EFFORTLESS_SCENE_MINUTES = 2;
 
-export type SuggestionOptions = {
+type SuggestionOptions = {
   data: Pick<FamilyData, 'family' | 'children' | 'dayPlans'>;
   catalog: readonly CatalogIdea[];
   currentYear: number;

@@ -30,13 +30,18 @@ export function createServices(platform: DevicePlatform) {
   const photos = createPhotoService(core);
   const notifications = createNotificationService(core);
 
-  async function restoreAndStart(): Promise<void> {
+  /** Can be repeated after a storage error. */
+  async function restoreState(): Promise<void> {
     // The app works with default preferences and the bundled catalog if either can't be read.
     await Promise.allSettled([
       preferences.restorePreferences(),
       catalog.seedCatalog(),
       session.restoreSession(),
     ]);
+  }
+
+  async function restoreAndStart(): Promise<void> {
+    await restoreState();
     photos.startUploads();
     notifications.startNotifications();
   }
@@ -51,10 +56,11 @@ export function createServices(platform: DevicePlatform) {
 
   async function refreshInBackground(): Promise<void> {
     await startServices();
+    if (session.store.getState().status === 'storageError') await restoreState();
     await session.synchronize();
     await notifications.flushNotifications();
     await photos.flushUploads();
   }
 
-  return { ...core, photos, notifications, startServices, refreshInBackground };
+  return { ...core, photos, notifications, startServices, restoreState, refreshInBackground };
 }

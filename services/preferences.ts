@@ -34,8 +34,20 @@ export type PreferencesService = ReturnType<typeof createPreferences>;
 
 export function createPreferences(storage: KeyValueStorage) {
   const store = createStore<Preferences>(() => DEFAULT_PREFERENCES);
+  let isRestored = false;
+
+  async function restorePreferences(): Promise<void> {
+    const json = await storage.getItem(PREFERENCES_KEY);
+    // Partial, so that a preference added later takes its default.
+    store.setState(parseStoredValue(preferencesSchema.partial(), json) ?? {});
+    isRestored = true;
+  }
 
   async function updatePreferences(changes: Partial<Preferences>): Promise<Result> {
+    // After a failed read the store holds the defaults, which must not overwrite the stored values.
+    if (!isRestored) await Promise.allSettled([restorePreferences()]);
+    if (!isRestored) return toFailure(STORAGE_FAILURE);
+
     const previous = store.getState();
     store.setState(changes);
     try {
@@ -49,11 +61,7 @@ export function createPreferences(storage: KeyValueStorage) {
   return {
     store,
     updatePreferences,
-    async restorePreferences(): Promise<void> {
-      const json = await storage.getItem(PREFERENCES_KEY);
-      // Partial, so that a preference added later takes its default.
-      store.setState(parseStoredValue(preferencesSchema.partial(), json) ?? {});
-    },
+    restorePreferences,
     /** One user's consent must not carry over to the next user of the device. */
     resetPrivacyChoices: () =>
       updatePreferences({ showsNotificationDetails: false, savesPhotoLocation: false }),

@@ -1,7 +1,7 @@
 import type { AxiosRequestConfig, Method } from 'axios';
 import type { z } from 'zod';
 
-import { writeResponseSchema } from '@/domain/changes';
+import { changesSchema, writeResponseSchema } from '@/domain/changes';
 import type { SavedItemKind } from '@/domain/familyData';
 import { toRequest } from '@/domain/operations';
 
@@ -36,38 +36,41 @@ function createRequestSender(defaults: AxiosRequestConfig) {
 
 function createAuthorizedBackend(apiUrl: string, token: string): AuthorizedBackend {
   const headers = { Authorization: `Bearer ${token}` };
-  const send = createRequestSender({ baseURL: apiUrl, headers });
+  const callApi = createRequestSender({ baseURL: apiUrl, headers });
 
   return {
-    logOut: () => send('POST', '/auth/logout', noContentResponse),
-    getAccount: () => send('GET', '/account', userResponse),
-    updateAccount: (data) => send('PATCH', '/account', userResponse, { data }),
-    deleteAccount: () => send('DELETE', '/account', noContentResponse),
+    logOut: () => callApi('POST', '/auth/logout', noContentResponse),
+    getAccount: () => callApi('GET', '/account', userResponse),
+    updateAccount: (data) => callApi('PATCH', '/account', userResponse, { data }),
+    deleteAccount: () => callApi('DELETE', '/account', noContentResponse),
 
-    createFamily: (data) => send('POST', '/families', familyResponse, { data }),
-    joinFamily: (data) => send('POST', '/families/join', familyResponse, { data }),
-    deleteFamily: (familyId) => send('DELETE', `/families/${familyId}`, noContentResponse),
+    createFamily: (data) => callApi('POST', '/families', familyResponse, { data }),
+    joinFamily: (data) => callApi('POST', '/families/join', familyResponse, { data }),
+    deleteFamily: (familyId) => callApi('DELETE', `/families/${familyId}`, noContentResponse),
     regenerateInviteCode: (familyId) =>
-      send('POST', `/families/${familyId}/invite-code`, familyResponse),
+      callApi('POST', `/families/${familyId}/invite-code`, familyResponse),
     transferOwnership: (familyId, memberId) =>
-      send('PUT', `/families/${familyId}/owner`, familyResponse, { data: { memberId } }),
+      callApi('PUT', `/families/${familyId}/owner`, familyResponse, { data: { memberId } }),
     removeMember: (familyId, memberId) =>
-      send('DELETE', `/families/${familyId}/members/${memberId}`, noContentResponse),
+      callApi('DELETE', `/families/${familyId}/members/${memberId}`, noContentResponse),
 
     getChanges(familyId, cursor) {
-      const config = cursor === null ? { timeout: TRANSFER_TIMEOUT_MS } : { params: { cursor } };
-      return send('GET', `/families/${familyId}/changes`, changesResponse, config);
+      const url = `/families/${familyId}/changes`;
+      // The API never answers a full pull with 204, which would leave the client without a cursor.
+      return cursor === null
+        ? callApi('GET', url, changesSchema, { timeout: TRANSFER_TIMEOUT_MS })
+        : callApi('GET', url, changesResponse, { params: { cursor } });
     },
     sendOperation({ familyId, operationId, operation, cursor }) {
       const { method, path, body } = toRequest(operation);
-      return send(method, `/families/${familyId}${path}`, writeResponseSchema, {
+      return callApi(method, `/families/${familyId}${path}`, writeResponseSchema, {
         data: body,
         params: { cursor },
         headers: { ...headers, 'Idempotency-Key': operationId },
       });
     },
     getArtwork: (familyId, kind, id) =>
-      send('GET', `/families/${familyId}/${SAVED_ITEM_PATHS[kind]}/${id}`, artworkResponse),
+      callApi('GET', `/families/${familyId}/${SAVED_ITEM_PATHS[kind]}/${id}`, artworkResponse),
 
     uploadMedia({ familyId, mediaId, file }) {
       const data = new FormData();
@@ -75,19 +78,19 @@ function createAuthorizedBackend(apiUrl: string, token: string): AuthorizedBacke
       data.append('mediaId', mediaId);
       // React Native's FormData takes a file descriptor where the DOM types declare a Blob.
       data.append('file', file as Blob);
-      return send('POST', '/media', mediaResponse, { data, timeout: TRANSFER_TIMEOUT_MS });
+      return callApi('POST', '/media', mediaResponse, { data, timeout: TRANSFER_TIMEOUT_MS });
     },
     getMediaSource: (relativeUrl) => ({ uri: apiUrl + relativeUrl, headers }),
   };
 }
 
 export function createHttpBackend(apiUrl: string): Backend {
-  const send = createRequestSender({ baseURL: apiUrl });
+  const callApi = createRequestSender({ baseURL: apiUrl });
   return {
-    signUp: (data) => send('POST', '/auth/signup', credentialsResponse, { data }),
-    logIn: (data) => send('POST', '/auth/login', credentialsResponse, { data }),
-    requestPasswordReset: (data) => send('POST', '/auth/forgot', noContentResponse, { data }),
-    resetPassword: (data) => send('POST', '/auth/reset', credentialsResponse, { data }),
+    signUp: (data) => callApi('POST', '/auth/signup', credentialsResponse, { data }),
+    logIn: (data) => callApi('POST', '/auth/login', credentialsResponse, { data }),
+    requestPasswordReset: (data) => callApi('POST', '/auth/forgot', noContentResponse, { data }),
+    resetPassword: (data) => callApi('POST', '/auth/reset', credentialsResponse, { data }),
     authorize: (token) => createAuthorizedBackend(apiUrl, token),
   };
 }

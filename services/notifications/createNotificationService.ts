@@ -27,14 +27,14 @@ export function createNotificationService(dependencies: NotificationDependencies
       .catch((error: unknown) => platform.crashReporter.reportError('unhandled-error', error));
   }
 
-  function reconcileNow(): Promise<void> {
-    reconcileSoon.cancel();
+  function runReconciliation(): Promise<void> {
+    scheduleReconciliation.cancel();
     return enqueueTask(notificationQueue, async () =>
       reconcileReminders(dependencies, await checkPermission()),
     );
   }
 
-  const reconcileSoon = debounce(() => void reconcileNow(), RECONCILE_DELAY_MS);
+  const scheduleReconciliation = debounce(() => void runReconciliation(), RECONCILE_DELAY_MS);
 
   function registerDevice(): void {
     if (!session.store.getState().user) return;
@@ -58,7 +58,7 @@ export function createNotificationService(dependencies: NotificationDependencies
       state.data?.dayPlans !== previous.data?.dayPlans ||
       state.data?.family !== previous.data?.family;
     if (hasStatusChanged) registerDevice();
-    if (hasStatusChanged || hasPlanChanged) reconcileSoon();
+    if (hasStatusChanged || hasPlanChanged) scheduleReconciliation();
     if (state.remoteActivity && state.remoteActivity !== previous.remoteActivity) {
       notifyInBackground(state.remoteActivity);
     }
@@ -68,7 +68,7 @@ export function createNotificationService(dependencies: NotificationDependencies
     const isToggled = current.areNotificationsEnabled !== previous.areNotificationsEnabled;
     const hasTextChanged = current.showsNotificationDetails !== previous.showsNotificationDetails;
     if (isToggled) registerDevice();
-    if (isToggled || hasTextChanged) reconcileSoon();
+    if (isToggled || hasTextChanged) scheduleReconciliation();
   }
 
   return {
@@ -80,19 +80,19 @@ export function createNotificationService(dependencies: NotificationDependencies
       preferences.store.subscribe(handlePreferenceChange);
       permissionTracker.permissionStore.subscribe((_status, previousStatus) => {
         // The first status is read by the launch's own reconcile.
-        if (previousStatus !== 'unknown') reconcileSoon();
+        if (previousStatus !== 'unknown') scheduleReconciliation();
       });
       AppState.addEventListener('change', (appState) => {
         // Timers are suspended outside the foreground.
-        if (appState !== 'active') return reconcileSoon.flush();
+        if (appState !== 'active') return scheduleReconciliation.flush();
         registerDevice();
-        void reconcileNow();
+        void runReconciliation();
       });
       registerDevice();
-      reconcileSoon();
+      scheduleReconciliation();
     },
 
     /** Resolves when the scheduled reminders match the store. The background task awaits it. */
-    flushNotifications: reconcileNow,
+    flushNotifications: runReconciliation,
   };
 }

@@ -30,8 +30,10 @@ export async function reconcileReminders(
   isPermitted: boolean,
 ): Promise<void> {
   const { notifications } = dependencies.platform;
-  // Unreadable storage says nothing about the plan, so the existing reminders stay.
-  if (dependencies.session.store.getState().status === 'storageError') return;
+  // In both states the plan is unknown. A background refresh can reach either without the user
+  // noticing, so the existing reminders stay.
+  const { status } = dependencies.session.store.getState();
+  if (status === 'storageError' || status === 'expired') return;
 
   const scheduled = await notifications.listScheduled();
   const expected = isPermitted ? listExpectedReminders(dependencies) : [];

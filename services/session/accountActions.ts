@@ -26,7 +26,7 @@ export function createAccountActions(
   { runAsUser, runAsMember }: RequestRunner,
   synchronize: () => Promise<Result>,
 ) {
-  async function authenticate(request: Promise<Result<Credentials>>): Promise<Result> {
+  async function completeSignIn(request: Promise<Result<Credentials>>): Promise<Result> {
     const response = await request;
     if (!response.ok) return response;
     const result = await lifecycle.startSession(response.value);
@@ -62,10 +62,11 @@ export function createAccountActions(
   }
 
   return {
-    signUp: (input: SignUpInput) => authenticate(publicBackend.signUp(input)),
-    signIn: (input: LoginInput) => authenticate(publicBackend.logIn(input)),
+    signUp: (input: SignUpInput) => completeSignIn(publicBackend.signUp(input)),
+    signIn: (input: LoginInput) => completeSignIn(publicBackend.logIn(input)),
     requestPasswordReset: publicBackend.requestPasswordReset,
-    resetPassword: (input: ResetPasswordInput) => authenticate(publicBackend.resetPassword(input)),
+    resetPassword: (input: ResetPasswordInput) =>
+      completeSignIn(publicBackend.resetPassword(input)),
 
     /** Deletes unsent operations too, so the caller synchronizes and warns first. */
     signOut: () =>
@@ -79,8 +80,10 @@ export function createAccountActions(
       runAsUser(async (context): Promise<Result> => {
         const response = await context.backend.updateAccount(input);
         if (!response.ok) return response;
+        // A changed `familyId` is left to the sync, which tells the user of a removal.
         void synchronize();
-        return lifecycle.updateUser(context, response.value);
+        const { displayName, pushToken } = response.value;
+        return lifecycle.updateUser(context, { displayName, pushToken });
       }),
 
     deleteAccount: () => runAsUser(lifecycle.deleteAccount),

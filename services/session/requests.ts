@@ -16,7 +16,7 @@ export function createRequestRunner(lifecycle: Lifecycle) {
   async function handleLostAccess(context: SessionContext, failure: Failure): Promise<void> {
     if (failure.kind === 'unauthorized') await lifecycle.expireSession(context);
     if (failure.kind === 'rejected' && failure.code === 'family_not_found') {
-      await context.runTransaction(() => context.outbox.appendEntry(REMOVED_ALERT));
+      await context.runTransaction(() => context.outbox.appendAlert(REMOVED_ALERT));
       await lifecycle.updateUser(context, { familyId: null });
     }
   }

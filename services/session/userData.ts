@@ -8,7 +8,7 @@ import { openOutbox, type Outbox } from '../sync/outbox';
 import { openReplica, type Replica } from '../sync/replica';
 
 /** `replica` is null for a user without a family. */
-export type UserData = { outbox: Outbox; replica: Replica | null };
+type UserData = { outbox: Outbox; replica: Replica | null };
 
 /** Loads the user's data. Of a former family, only the text of unsent operations is kept. */
 export async function openUserData(storage: KeyValueStorage, user: User): Promise<UserData> {

@@ -30,7 +30,7 @@ const KINDS_WITH_OWN_KEYS = RECORD_KINDS.filter((kind) => kind !== 'dayPlans');
 
 const CURSOR_NAME = 'cursor';
 
-export type StoredRecords = {
+type StoredRecords = {
   data: FamilyData | null;
   /** Null if `data` may be incomplete, which makes the next pull a full one. */
   cursor: string | null;

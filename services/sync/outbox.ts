@@ -33,7 +33,9 @@ export type Outbox = {
   /** In the order in which they must be sent. */
   listPending(): PendingEntry[];
   listAlerts(): AlertEntry[];
-  appendEntry(value: QueuedOperation | SyncAlert): Promise<void>;
+  appendOperation(operation: QueuedOperation): Promise<void>;
+  /** Does nothing while an alert of the same `kind` is unread. */
+  appendAlert(alert: SyncAlert): Promise<void>;
   /** One write under the same key, so that the operation can't be lost or sent again. */
   replaceWithAlert(sequence: number, alert: SyncAlert): Promise<void>;
   removeEntry(sequence: number): Promise<void>;
@@ -60,12 +62,19 @@ export async function openOutbox(storage: KeyValueStorage, userId: string): Prom
     entries.set(sequence, { ...value, sequence });
   }
 
+  function appendEntry(value: QueuedOperation | SyncAlert): Promise<void> {
+    lastSequence += 1;
+    return writeEntry(lastSequence, value);
+  }
+
+  const listAlerts = () => [...entries.values()].filter((entry) => 'kind' in entry);
+
   return {
     listPending: () => [...entries.values()].filter((entry) => 'operation' in entry),
-    listAlerts: () => [...entries.values()].filter((entry) => 'kind' in entry),
-    appendEntry(value) {
-      lastSequence += 1;
-      return writeEntry(lastSequence, value);
+    listAlerts,
+    appendOperation: appendEntry,
+    async appendAlert(alert) {
+      if (!listAlerts().some(({ kind }) => kind === alert.kind)) await appendEntry(alert);
     },
     replaceWithAlert: writeEntry,
     async removeEntry(sequence) {

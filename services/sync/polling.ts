@@ -19,7 +19,7 @@ export function startPolling(synchronize: () => Promise<Result>): () => void {
   let wasConnected = true;
   let isStopped = false;
 
-  async function pollNow(): Promise<void> {
+  async function runPoll(): Promise<void> {
     clearTimeout(timer);
     if (isStopped || AppState.currentState === 'background') return;
     try {
@@ -27,20 +27,20 @@ export function startPolling(synchronize: () => Promise<Result>): () => void {
       delayMs = ok ? POLL_INTERVAL_MS : Math.min(delayMs * 2, MAX_BACKOFF_MS);
     } finally {
       clearTimeout(timer);
-      if (!isStopped) timer = setTimeout(pollNow, delayMs);
+      if (!isStopped) timer = setTimeout(runPoll, delayMs);
     }
   }
 
   // By default netinfo probes a Google address on iOS. `isConnected` needs no probe.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   const removeNetworkListener = NetInfo.addEventListener(({ isConnected }) => {
-    if (isConnected && !wasConnected) void pollNow();
+    if (isConnected && !wasConnected) void runPoll();
     wasConnected = isConnected !== false;
   });
   const appStateSubscription = AppState.addEventListener('change', (state) => {
-    if (state === 'active') void pollNow();
+    if (state === 'active') void runPoll();
   });
-  void pollNow();
+  void runPoll();
 
   return () => {
     isStopped = true;

@@ -59,14 +59,14 @@ export async function openReplica({ userId, familyId, recordStorage, outbox }: R
     const result = applyLocally(before, operation, userId, createdAt);
     if (!result.ok) return result;
 
-    await outbox.appendEntry({ operationId, familyId, createdAt, operation });
+    await outbox.appendOperation({ operationId, familyId, createdAt, operation });
     data = result.value;
     return toSuccess({ before, after: data });
   }
 
   async function storeChanges(changes: Changes): Promise<void> {
     // The server answers a cursor with everything only if it never issued that cursor.
-    if (changes.full && cursor !== null) await outbox.appendEntry(RESTORED_ALERT);
+    if (changes.full && cursor !== null) await outbox.appendAlert(RESTORED_ALERT);
 
     const merged = confirmed && !changes.full ? applyDelta(confirmed, changes) : changes.records;
     await recordStorage.writeChanges(changes, merged);
@@ -85,18 +85,19 @@ export async function openReplica({ userId, familyId, recordStorage, outbox }: R
     artworkIds.add(id);
   }
 
-  /** The entry is removed last: if the process dies earlier, resending it is harmless. */
+  /** The entry outlives the write of its changes: if the process exits, resending is harmless. */
   async function acknowledgeEntry(entry: PendingEntry, response: WriteResponse): Promise<void> {
     await storeChanges(response);
-    const created = extractArtwork(entry.operation);
-    if (created) await storeArtwork(created.id, created.artwork);
-
     if (response.displacedPlan) {
       await outbox.replaceWithAlert(entry.sequence, createDisplacedAlert(response.displacedPlan));
     } else {
       await outbox.removeEntry(entry.sequence);
     }
     rebuildData();
+
+    // Last, so that a full disk cannot block the outbox. The artwork can be downloaded again.
+    const created = extractArtwork(entry.operation);
+    if (created) await storeArtwork(created.id, created.artwork);
   }
 
   rebuildData();

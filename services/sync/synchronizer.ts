@@ -5,7 +5,7 @@ import { toSuccess, type Result } from '../result';
 import type { PendingEntry } from './outbox';
 import type { Replica } from './replica';
 
-/** After this many 500s, each followed by a successful poll, an operation counts as rejected. */
+/** After this many 500s, with a successful pull before each retry, an operation is rejected. */
 const MAX_SERVER_ERROR_COUNT = 5;
 
 /** Runs `write` exclusively and publishes its outcome. Fails if the session has been closed. */
@@ -26,9 +26,13 @@ export function createSynchronizer({ replica, backend, runTransaction }: Synchro
   const cycleMutex = new Mutex();
   const serverErrorCounts = new Map<string, number>();
   let nextCycle: Promise<Result> | null = null;
+  // Set at launch and after a failed request. A write's response names only a plan's last author,
+  // so another member's earlier change to the same plan is announced only if it is pulled first.
+  let isReplicaStale = true;
 
   async function pullChanges(): Promise<Result> {
     const response = await backend.getChanges(familyId, replica.getCursor());
+    isReplicaStale = !response.ok;
     if (!response.ok) return response;
     const changes = response.value;
     return changes ? runTransaction(() => replica.commitChanges(changes)) : toSuccess(undefined);
@@ -40,27 +44,27 @@ export function createSynchronizer({ replica, backend, runTransaction }: Synchro
     return result.ok ? pullChanges() : result;
   }
 
-  async function isPersistentServerError({ operationId }: PendingEntry): Promise<boolean> {
-    if (!(await pullChanges()).ok) return false;
+  function countServerError({ operationId }: PendingEntry): number {
     const errorCount = (serverErrorCounts.get(operationId) ?? 0) + 1;
     serverErrorCounts.set(operationId, errorCount);
-    return errorCount >= MAX_SERVER_ERROR_COUNT;
+    return errorCount;
   }
 
   async function pushEntry(entry: PendingEntry): Promise<Result> {
     const cursor = replica.getCursor();
     // A write's response holds the changes since a cursor, so one is fetched first.
-    if (cursor === null) return pullChanges();
+    if (cursor === null || isReplicaStale) return pullChanges();
 
     const { operationId, operation } = entry;
     const response = await backend.sendOperation({ familyId, operationId, operation, cursor });
+    isReplicaStale = !response.ok;
     if (response.ok) return runTransaction(() => replica.acknowledgeEntry(entry, response.value));
 
     const { failure } = response;
     if (failure.kind === 'rejected' && failure.code !== 'family_not_found') {
       return rejectEntry(entry, failure.message);
     }
-    if (failure.kind === 'serverError' && (await isPersistentServerError(entry))) {
+    if (failure.kind === 'serverError' && countServerError(entry) >= MAX_SERVER_ERROR_COUNT) {
       return rejectEntry(entry, 'Something went wrong on our side each time this was sent.');
     }
     return response;

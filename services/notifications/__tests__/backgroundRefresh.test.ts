@@ -55,6 +55,15 @@ describe('a background refresh', () => {
     expect(showNotification).not.toHaveBeenCalled();
   });
 
+  it('reads the storage again after a launch that could not', async () => {
+    const { platform, createProcess, findScheduled } = await setUpRemotePlan();
+    platform.tokenStore.readToken.mockRejectedValueOnce(new Error('The keychain is locked'));
+    const services = createProcess('background');
+    await services.startServices();
+    await services.refreshInBackground();
+    expect(findScheduled('2027-12-02')?.title).toBe('One small job before bed');
+  });
+
   it('keeps the reminders when it is offline', async () => {
     const { backend, createProcess, scheduled } = await setUpDevice();
     backend.switches.isOffline = true;

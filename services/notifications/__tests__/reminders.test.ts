@@ -81,6 +81,13 @@ describe('scheduled reminders', () => {
     expect(scheduled.size).toBe(3);
   });
 
+  it('survive a session that expires during a background refresh', async () => {
+    const { backend, scheduled, platform, createProcess } = await setUpDevice();
+    await backend.authorize((await platform.tokenStore.readToken())!).logOut();
+    await createProcess('background').refreshInBackground();
+    expect(scheduled.size).toBe(3);
+  });
+
   it('are scheduled once each by overlapping reconciles', async () => {
     const { scheduled, notifications, platform } = await setUpDevice();
     scheduled.clear();

@@ -60,6 +60,14 @@ it('does not treat unreadable storage as signed out', async () => {
   expect((await device.launchSession(backend)).store.getState().status).toBe('storageError');
 });
 
+it('tells a removed member whose next request is an account update', async () => {
+  const coParent = (await addCoParent()).session;
+  await session.removeMember(coParent.store.getState().user.id);
+  await coParent.updateAccount({ displayName: 'Samantha' });
+  await coParent.synchronize();
+  expect(coParent.store.getState().alerts).toMatchObject([{ kind: 'removed' }]);
+});
+
 describe('a member removed while offline', () => {
   let coParent;
   beforeEach(async () => {

@@ -12,6 +12,11 @@ beforeEach(async () => {
 
 const findKey = (fragment) => [...device.entries.keys()].find((key) => key.includes(fragment));
 
+function buildColoringPageCreation() {
+  const input = { id: randomUUID(), theme: 'tree', complexity: 'simple', seed: 1, svg: '<svg/>' };
+  return { type: 'createColoringPage', input };
+}
+
 async function saveAndSync(activeSession, operation) {
   await unwrapValue(activeSession.dispatch(operation));
   await activeSession.synchronize();
@@ -84,12 +89,35 @@ it('keeps unsent edits and tells the user when the server does not know the curs
 });
 
 describe('a failing disk', () => {
+  function launchWithUnwritableKeys(keyFragment) {
+    return device.launchSession(backend, {
+      beforeWrite(key) {
+        if (key.includes(keyFragment)) throw new Error('ENOSPC');
+      },
+    });
+  }
+
   it('fails a save that could not be stored, and does not show it', async () => {
     const fullDisk = await device.launchSession(backend, {
       beforeWrite: () => Promise.reject(new Error('ENOSPC')),
     });
     const failure = await unwrapFailure(fullDisk.dispatch(buildPlanCreation()));
     expect([failure.kind, fullDisk.store.getState().data.dayPlans]).toEqual(['storage', []]);
+  });
+
+  it('reports a restore once while the restored records cannot be stored', async () => {
+    device.entries.set(findKey('/cursor'), '99.after-the-backup');
+    const fullDisk = await launchWithUnwritableKeys('/records/');
+    await fullDisk.synchronize();
+    await fullDisk.synchronize();
+    expect(fullDisk.store.getState().alerts).toHaveLength(1);
+  });
+
+  it('sends the edit that follows a saved item whose artwork cannot be stored', async () => {
+    const fullDisk = await launchWithUnwritableKeys('/artwork/');
+    await saveAndSync(fullDisk, buildColoringPageCreation());
+    await saveAndSync(fullDisk, buildPlanCreation());
+    expect(fullDisk.store.getState().confirmedData.dayPlans).toHaveLength(1);
   });
 
   it('never overwrites an operation that it cannot read', async () => {
@@ -119,6 +147,29 @@ describe('with a co-parent', () => {
     ]);
   });
 
+  it('names who changed a day that this user also edited offline', async () => {
+    const creation = buildPlanCreation();
+    const { id } = creation.input;
+    await saveAndSync(session, creation);
+    const coParent = await addCoParent();
+    backend.switches.isOffline = true;
+    await saveAndSync(session, { type: 'updateDayPlan', input: { id, elfNote: 'Whee!' } });
+    backend.switches.isOffline = false;
+    await saveAndSync(coParent.session, { type: 'updateDayPlan', input: { id, location: 'Hall' } });
+    await session.synchronize();
+    expect(session.store.getState().remoteActivity.planChanges).toMatchObject([
+      { author: { displayName: 'Sam' }, dates: ['2027-12-05'] },
+    ]);
+  });
+
+  it('receives their edit while the server defers this user’s writes', async () => {
+    await saveAndSync((await addCoParent()).session, buildPlanCreation());
+    backend.switches.writeRejection = new Rejection('rate_limited', 'Try later.');
+    await saveAndSync(session, buildPlanCreation({ date: '2027-12-06' }));
+    await session.synchronize();
+    expect(session.store.getState().confirmedData.dayPlans).toMatchObject([{ date: '2027-12-05' }]);
+  });
+
   it('does not announce a ticked prop', async () => {
     const creation = buildPlanCreation({ props: [{ name: 'Tape', ready: false }] });
     await saveAndSync(session, creation);
@@ -132,12 +183,12 @@ describe('with a co-parent', () => {
   });
 
   it('fetches the artwork of their saved item for offline use', async () => {
-    const input = { id: randomUUID(), theme: 'tree', complexity: 'simple', seed: 1, svg: '<svg/>' };
-    await saveAndSync((await addCoParent()).session, { type: 'createColoringPage', input });
+    const creation = buildColoringPageCreation();
+    await saveAndSync((await addCoParent()).session, creation);
     await session.synchronize();
     await new Promise((resolve) => setTimeout(resolve));
     backend.switches.isOffline = true;
-    expect(await unwrapValue(session.loadArtwork('coloringPages', input.id))).toEqual({
+    expect(await unwrapValue(session.loadArtwork('coloringPages', creation.input.id))).toEqual({
       svg: '<svg/>',
     });
   });
