@@ -50,5 +50,5 @@ export {
   transformPart,
 } from './transform';
 export { drawTrimmedLine } from './trimming';
-export { createTube, drawStripes, type Tube } from './tube';
+export { createTube, drawStripes } from './tube';
 export { createStickerSvg } from './sticker';
