@@ -4,10 +4,10 @@ import { INDOOR, OUTDOOR, SKY } from './candidates';
 const LIVING_ROOM: Scene = {
   backdrop: 'room',
   simple: {
-    horizonY: 190,
+    horizonY: 176,
     slots: [
-      [INDOOR.ornaments, 162, 29, 1],
-      [['decoratedTree'], 154, 204, 0.8],
+      [INDOOR.ornaments, 162, 32, 1],
+      [['decoratedTree'], 151, 202, 0.8],
       [['wavingElf', 'elfWithGift'], 73, 250, 1.04],
       [INDOOR.pets, 163, 255, 0.76],
     ],
