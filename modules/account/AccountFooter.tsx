@@ -9,9 +9,9 @@ import { useUser } from '@/hooks/useUser';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { SignOutSheet } from './SignOutSheet';
 
-/** The account's actions for a user who has no family, and therefore no Settings. */
+/** The account's actions while there are no Settings: without a family, or before it has loaded. */
 export function AccountFooter() {
-  const { email } = useUser();
+  const { email, familyId } = useUser();
   const [openSheet, setOpenSheet] = useState<'signOut' | 'deleteAccount' | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
@@ -22,12 +22,15 @@ export function AccountFooter() {
       </Text>
       <View style={styles.buttons}>
         <Button label="Sign out" variant="text" isCompact onPress={() => setOpenSheet('signOut')} />
-        <Button
-          label="Delete account"
-          variant="text"
-          isCompact
-          onPress={() => setOpenSheet('deleteAccount')}
-        />
+        {/* A member's deletion may include the family, and its warning needs the family's data. */}
+        {familyId === null && (
+          <Button
+            label="Delete account"
+            variant="text"
+            isCompact
+            onPress={() => setOpenSheet('deleteAccount')}
+          />
+        )}
       </View>
       {openSheet === 'signOut' && <SignOutSheet onClose={closeSheet} />}
       {openSheet === 'deleteAccount' && <DeleteAccountSheet onClose={closeSheet} />}
