@@ -14,12 +14,17 @@ function parseAtNoon(date: CalendarDate) {
   return dayjs(`${date}T${NOON}`);
 }
 
+// The two functions below run on every render, where dayjs's format is measurably slow.
+function padNumber(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
 export function toCalendarDate(instant: Date): CalendarDate {
-  return dayjs(instant).format('YYYY-MM-DD');
+  return `${instant.getFullYear()}-${padNumber(instant.getMonth() + 1)}-${padNumber(instant.getDate())}`;
 }
 
 export function toClockTime(instant: Date): ClockTime {
-  return dayjs(instant).format('HH:mm');
+  return `${padNumber(instant.getHours())}:${padNumber(instant.getMinutes())}`;
 }
 
 export function getYear(date: CalendarDate): number {

@@ -1,4 +1,4 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 
 import { TabDock } from '@/components/TabDock';
 import type { IconName } from '@/components/ui/Icon';
@@ -8,6 +8,7 @@ import { AlbumScreen } from '../album/AlbumScreen';
 import { IdeasScreen } from '../ideas/IdeasScreen';
 import { MakeScreen } from '../make/MakeScreen';
 import { PlannerScreen } from '../planner/PlannerScreen';
+import { useIdlePreload } from '../startup/useIdlePreload';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -18,12 +19,14 @@ const TAB_ICONS: Record<keyof TabParams, IconName> = {
   Make: 'scissors',
 };
 
+function TabBar(props: BottomTabBarProps) {
+  useIdlePreload(props.navigation);
+  return <TabDock {...props} icons={TAB_ICONS} />;
+}
+
 export function TabNavigator() {
   return (
-    <Tab.Navigator
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabDock {...props} icons={TAB_ICONS} />}
-    >
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Planner" getComponent={() => PlannerScreen} />
       <Tab.Screen name="Ideas" getComponent={() => IdeasScreen} />
       <Tab.Screen name="Album" getComponent={() => AlbumScreen} />

@@ -1,3 +1,4 @@
+import { Deferred } from '@/components/ui/Deferred';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import type { ScreenProps } from '@/constants/routes';
 import { formatDate, type CalendarDate } from '@/domain/dates';
@@ -35,9 +36,11 @@ function DayEditorLayout({ date }: { date: CalendarDate }) {
     >
       <DayOverview editor={editor} />
       <PlanFields editor={editor} />
-      <NightAssignment date={date} />
-      <DayPhotos date={date} />
-      <DayActions editor={editor} />
+      <Deferred>
+        <NightAssignment date={date} />
+        <DayPhotos date={date} />
+        <DayActions editor={editor} />
+      </Deferred>
     </DetailScreen>
   );
 }

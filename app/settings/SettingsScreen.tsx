@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Deferred } from '@/components/ui/Deferred';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { SPACE } from '@/constants/spacing';
 import {
@@ -18,11 +19,13 @@ export function SettingsScreen() {
       <View style={styles.sections}>
         <FamilySection />
         <InviteSection />
-        <MembersSection />
-        <RemindersSection />
-        <DeviceSection />
-        <AccountSection />
-        <ExitSection />
+        <Deferred>
+          <MembersSection />
+          <RemindersSection />
+          <DeviceSection />
+          <AccountSection />
+          <ExitSection />
+        </Deferred>
       </View>
     </DetailScreen>
   );

@@ -23,9 +23,14 @@ export function showToast({ message, tone, action }: ToastOptions): void {
     },
   };
 
-  activateToastHost();
-  toast.custom(<ToastCard message={message} tone={tone} action={dismissingAction} />, {
-    id: message,
-    duration: action ? DURATION_WITH_ACTION_MS : DURATION_MS,
-  });
+  function presentToast() {
+    activateToastHost();
+    toast.custom(<ToastCard message={message} tone={tone} action={dismissingAction} />, {
+      id: message,
+      duration: action ? DURATION_WITH_ACTION_MS : DURATION_MS,
+    });
+  }
+
+  // After the next frame, so that the change which the toast reports is painted first.
+  requestAnimationFrame(() => setTimeout(presentToast));
 }

@@ -23,7 +23,8 @@ body {
  */
 #root [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
+  opacity: 0;
 }
 
 /* A desktop window gets a phone-width column. Up to this width, tablets included, is all app. */

@@ -10,3 +10,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// React Native has this global, but its Jest preset does not.
+globalThis.requestIdleCallback = (callback) => setTimeout(callback);

@@ -27,7 +27,7 @@ export function IdeaRow({ idea, onPress }: IdeaRowProps) {
   return (
     <View style={styles.card}>
       <SpringPressable onPress={() => onPress(idea)} style={styles.body}>
-        <IdeaPicture ideaId={idea.id} width={pictureSize} height={pictureSize} />
+        <IdeaPicture ideaId={idea.id} size={pictureSize} />
         <View style={styles.texts}>
           <Text variant="eyebrow" tone="pine">
             {idea.familyId === null ? getKindLabel(idea) : `Ours · ${getKindLabel(idea)}`}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
+import { Deferred } from '@/components/ui/Deferred';
 import { Drawing } from '@/components/ui/Drawing';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { StepList } from '@/components/ui/StepList';
@@ -42,15 +43,17 @@ export function CraftDetails({ craft }: CraftDetailsProps) {
         <Chip label={DIFFICULTY_LABELS[craft.difficulty]} tone="pine" />
         <Chip label={`${craft.minutes} min`} icon="clock" tone="gold" />
       </ChipRow>
-      <Card>
-        <SectionHeading title="Materials" />
-        <MaterialList materials={craft.materials} />
-      </Card>
-      <Card>
-        <SectionHeading title="Steps" />
-        <StepList steps={craft.steps} />
-      </Card>
-      {templateSvg ? <CraftTemplate title={title} templateSvg={templateSvg} /> : null}
+      <Deferred>
+        <Card>
+          <SectionHeading title="Materials" />
+          <MaterialList materials={craft.materials} />
+        </Card>
+        <Card>
+          <SectionHeading title="Steps" />
+          <StepList steps={craft.steps} />
+        </Card>
+        {templateSvg ? <CraftTemplate title={title} templateSvg={templateSvg} /> : null}
+      </Deferred>
     </>
   );
 }

@@ -45,7 +45,7 @@ export function OccasionSheet({ date, occasion, onClose, onPick }: OccasionSheet
           onPress={() => onPick(idea)}
           style={styles.scene}
         >
-          <IdeaPicture ideaId={idea.id} width={PICTURE_SIZE} height={PICTURE_SIZE} />
+          <IdeaPicture ideaId={idea.id} size={PICTURE_SIZE} />
           <View style={styles.texts}>
             <Text variant="bodyStrong">{idea.title}</Text>
             <Text variant="small" tone="muted" numberOfLines={2}>

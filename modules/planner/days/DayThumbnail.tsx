@@ -36,7 +36,7 @@ export function DayThumbnail({
       {!plan && <Icon name="plus" tone="muted" />}
       {isEnabled && coverPhoto && <PhotoThumbnail photo={coverPhoto} size={size} />}
       {needsIdeaPicture && pictureIdeaId !== NO_PICTURE && (
-        <IdeaPicture ideaId={pictureIdeaId} width={size} height={size} />
+        <IdeaPicture ideaId={pictureIdeaId} size={size} />
       )}
     </View>
   );

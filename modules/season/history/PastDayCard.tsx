@@ -18,7 +18,7 @@ export function PastDayCard({ day: { date, plan, photos } }: PastDayCardProps) {
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <IdeaPicture ideaId={plan?.ideaId ?? null} width={PICTURE_SIZE} height={PICTURE_SIZE} />
+        <IdeaPicture ideaId={plan?.ideaId ?? null} size={PICTURE_SIZE} />
         <View style={styles.texts}>
           <Text variant="caption" tone="muted">
             {[formatDate(date, 'medium'), plan?.location].filter(Boolean).join(' · ')}
