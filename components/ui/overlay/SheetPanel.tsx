@@ -20,6 +20,7 @@ type SheetPanelProps = {
 
 const ANIMATION = { duration: DURATIONS_MS.sheet, easing: Easing.out(Easing.cubic) };
 const HANDLE_HEIGHT = 24;
+const PAN_ACTIVATION_RANGE: [number, number] = [-8, 8];
 
 function SheetBackground({ style }: BottomSheetBackgroundProps) {
   const styles = useStyles();
@@ -76,6 +77,8 @@ export function SheetPanel({ content, isOpen, animatedIndex }: SheetPanelProps) 
       enableOverDrag={false}
       overDragResistanceFactor={0}
       enablePanDownToClose
+      // On Android the pan would otherwise take horizontal swipes from a scrolling ChipRow.
+      activeOffsetY={PAN_ACTIVATION_RANGE}
       onClose={handleClosed}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}

@@ -4,6 +4,7 @@ import { create } from 'zustand';
 
 import { DURATIONS_MS } from '@/constants/motion';
 import { SPACE } from '@/constants/spacing';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 
 import { useDockInset } from '../useDockInset';
 
@@ -29,7 +30,9 @@ export function setToastPosition(position: ToastHostState['position']): void {
 }
 
 export function ToastHost() {
-  const { isActivated, position } = useToastHostState();
+  const { isActivated, position: preferredPosition } = useToastHostState();
+  // The keyboard would cover a toast at the bottom.
+  const position = useIsKeyboardVisible() ? 'top-center' : preferredPosition;
   const dockInset = useDockInset();
   if (!isActivated) return null;
 
@@ -40,6 +43,8 @@ export function ToastHost() {
       animation={ANIMATION}
       gap={SPACE.sm}
       visibleToasts={2}
+      // The iOS overlay is modal to VoiceOver, which could reach nothing else during a toast.
+      fullWindowOverlay={false}
     />
   );
 }

@@ -33,7 +33,9 @@ const STICKY_INDICES = [1];
 type Item = SeasonDay | typeof STRIP_ITEM;
 
 const INITIAL_ITEM_COUNT = 4;
-const FIRST_ROW_ANCHOR = { minIndexForVisible: 1 };
+// FlatList adds 1 for its header, so -1 makes the header the anchor for as long as it is visible.
+// The prop must stay on: when it is turned back on, iOS applies the offset of a stale anchor.
+const SCROLL_ANCHOR = { minIndexForVisible: -1 };
 const OVERSCAN_ROW_COUNT = 3;
 
 /** The Planner's scrolling body: `children`, the calendar strip, and a draggable card per day. */
@@ -111,7 +113,7 @@ export function DayList({ days, children }: DayListProps) {
           // Android detaches clipped children by default, which breaks sticky headers.
           removeClippedSubviews={false}
           // Keeps the rows still when the Tonight card changes its height off screen.
-          maintainVisibleContentPosition={isStripStuck ? FIRST_ROW_ANCHOR : undefined}
+          maintainVisibleContentPosition={SCROLL_ANCHOR}
           contentContainerStyle={{ paddingBottom: dockInset }}
           ListHeaderComponent={
             <View
