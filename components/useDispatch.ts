@@ -5,6 +5,7 @@ import { createId } from '@/services/ids';
 import type { Result } from '@/services/result';
 import type { Transition } from '@/services/sync/replica';
 
+import { showFailureToast } from './showFailureToast';
 import { showToast } from './ui/showToast';
 
 type UndoOptions = {
@@ -27,7 +28,7 @@ export function useDispatch() {
 
   async function saveOperation(operation: Operation): Promise<Result<Transition>> {
     const result = await session.dispatch(operation);
-    if (!result.ok) showToast({ message: result.failure.message, tone: 'error' });
+    if (!result.ok) showFailureToast(result.failure);
     return result;
   }
 

@@ -1,5 +1,6 @@
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
+import { useExclusiveTask } from '@/hooks/useExclusiveTask';
 import type { Result } from '@/services/result';
 
 import { setFormFailure } from './setFormFailure';
@@ -11,6 +12,7 @@ export function useFormSubmit<Values extends FieldValues, Output>(
   onSaved?: (values: Output) => void,
 ) {
   const { isSubmitting } = useFormState({ control: form.control });
+  const runExclusively = useExclusiveTask();
 
   async function saveValues(values: Output): Promise<void> {
     const result = await save(values);
@@ -19,7 +21,7 @@ export function useFormSubmit<Values extends FieldValues, Output>(
   }
 
   function submitForm(): void {
-    if (!isSubmitting) void form.handleSubmit(saveValues)();
+    runExclusively(form.handleSubmit(saveValues));
   }
 
   return { submitForm, isSubmitting };

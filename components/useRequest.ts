@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import type { Result } from '@/services/result';
 
+import { showFailureToast } from './showFailureToast';
 import { showToast } from './ui/showToast';
 
 /** For a request outside a form: tracks whether it is in flight, and toasts its outcome. */
@@ -14,7 +15,7 @@ export function useRequest() {
   ): Promise<Result> {
     setIsPending(true);
     const result = await request().finally(() => setIsPending(false));
-    if (!result.ok) showToast({ message: result.failure.message, tone: 'error' });
+    if (!result.ok) showFailureToast(result.failure);
     else if (successMessage) showToast({ message: successMessage, tone: 'success' });
     return result;
   }

@@ -21,7 +21,7 @@ function withAsyncStorageSize(config) {
   });
 }
 
-// expo-image-picker refuses to open the camera without this permission, up to Android 9 only.
+// expo-image-picker does not open the camera without this permission, up to Android 9 only.
 function withLegacyStoragePermission(config) {
   return withAndroidManifest(config, (modConfig) => {
     for (const { $: attributes } of modConfig.modResults.manifest['uses-permission'] ?? []) {

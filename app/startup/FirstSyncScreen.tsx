@@ -1,8 +1,6 @@
-import { useTransition } from 'react';
-
 import { LoadingState } from '@/components/ui/LoadingState';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
-import { useServices } from '@/hooks/useServices';
+import { useManualSync } from '@/hooks/useManualSync';
 import { useSessionState } from '@/hooks/useSessionState';
 import { AccountFooter } from '@/modules/account';
 
@@ -10,22 +8,15 @@ import { ErrorScreen } from './ErrorScreen';
 
 /** Shown until the family's data has reached this device for the first time. */
 export function FirstSyncScreen() {
-  const { session } = useServices();
   const failure = useSessionState((state) => state.syncFailure);
-  const [isRetrying, startRetry] = useTransition();
-
-  function retrySync() {
-    startRetry(async () => {
-      await session.synchronize();
-    });
-  }
+  const { isSyncing, startSync } = useManualSync();
 
   if (failure) {
     return (
       <ErrorScreen
         title="Your plan hasn’t arrived yet"
         message={failure.message}
-        action={{ label: 'Try again', isLoading: isRetrying, onPress: retrySync }}
+        action={{ label: 'Try again', isLoading: isSyncing, onPress: startSync }}
       >
         <AccountFooter />
       </ErrorScreen>

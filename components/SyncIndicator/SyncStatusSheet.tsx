@@ -1,6 +1,4 @@
-import { useTransition } from 'react';
-
-import { useServices } from '@/hooks/useServices';
+import { useManualSync } from '@/hooks/useManualSync';
 import type { UnsentWork } from '@/hooks/useUnsentWork';
 
 import { Chip } from '../ui/Chip';
@@ -15,14 +13,7 @@ type SyncStatusSheetProps = {
 };
 
 export function SyncStatusSheet({ status, unsentWork, onClose }: SyncStatusSheetProps) {
-  const { session } = useServices();
-  const [isSyncing, startSync] = useTransition();
-
-  function retrySync() {
-    startSync(async () => {
-      await session.synchronize();
-    });
-  }
+  const { isSyncing, startSync } = useManualSync();
 
   return (
     <Sheet
@@ -30,7 +21,7 @@ export function SyncStatusSheet({ status, unsentWork, onClose }: SyncStatusSheet
       title={status.title}
       cancelLabel="Close"
       onClose={onClose}
-      action={{ label: 'Sync now', icon: 'refresh-cw', isLoading: isSyncing, onPress: retrySync }}
+      action={{ label: 'Sync now', icon: 'refresh-cw', isLoading: isSyncing, onPress: startSync }}
     >
       <Text tone="muted">{status.message}</Text>
       {unsentWork && <Chip icon="clock" tone="gold" label={`${unsentWork.description} waiting`} />}

@@ -1,11 +1,12 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { showToast } from '@/components/ui/showToast';
+import { useExclusiveTask } from '@/hooks/useExclusiveTask';
 import { useServices } from '@/hooks/useServices';
 import {
+  exportDocument,
   type DocumentBuilder,
   type ExportAction,
-  exportDocument,
 } from '@/services/documents/exportDocument';
 
 import { usePageSetup } from './usePageSetup';
@@ -22,18 +23,14 @@ export function useDocumentExport() {
   const { platform } = useServices();
   const setup = usePageSetup();
   const [pendingAction, setPendingAction] = useState<ExportAction | null>(null);
-  // A second tap can arrive before the render that disables the button.
-  const isExportingRef = useRef(false);
+  const runExclusively = useExclusiveTask();
 
   async function runExport(action: ExportAction, buildDocument: DocumentBuilder): Promise<void> {
-    if (isExportingRef.current) return;
-    isExportingRef.current = true;
     setPendingAction(action);
     // Yields so that the busy state is painted before a long synchronous build.
     await new Promise((resolve) => setTimeout(resolve));
 
     const outcome = await exportDocument(platform, { action, buildDocument, setup });
-    isExportingRef.current = false;
     setPendingAction(null);
     if (outcome === 'creationFailed') showToast({ message: CREATION_ERROR_MESSAGE, tone: 'error' });
     if (outcome === 'dialogFailed') {
@@ -43,7 +40,9 @@ export function useDocumentExport() {
 
   return {
     pendingAction,
-    printDocument: (buildDocument: DocumentBuilder) => runExport('print', buildDocument),
-    shareDocument: (buildDocument: DocumentBuilder) => runExport('share', buildDocument),
+    printDocument: (buildDocument: DocumentBuilder) =>
+      runExclusively(() => runExport('print', buildDocument)),
+    shareDocument: (buildDocument: DocumentBuilder) =>
+      runExclusively(() => runExport('share', buildDocument)),
   };
 }

@@ -8,3 +8,14 @@ export type ChoiceOption<Value extends ChoiceValue> = {
   icon?: IconName;
   isDisabled?: boolean;
 };
+
+/** Without `labels`, each value is its own label, capitalized. */
+export function listChoiceOptions<Value extends string>(
+  values: readonly Value[],
+  labels?: Record<Value, string>,
+): ChoiceOption<Value>[] {
+  return values.map((value) => ({
+    value,
+    label: labels?.[value] ?? value.charAt(0).toUpperCase() + value.slice(1),
+  }));
+}

@@ -26,7 +26,7 @@ export type SharedItem =
   | { type: 'image'; uri: string }
   | ({ type: 'document' } & HtmlDocument);
 
-export type DeviceOutput = {
+type DeviceOutput = {
   lastShared?: SharedItem;
   lastPrinted?: HtmlDocument;
   shownNotifications: NotificationMessage[];

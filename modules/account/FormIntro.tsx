@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Drawing } from '@/components/ui/Drawing';
+import { Mascot } from '@/components/Mascot';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/spacing';
-import { drawMascot, type MascotScene } from '@/printables/mascot';
+import type { MascotScene } from '@/printables/mascot';
 
 type FormIntroProps = { scene: MascotScene; title: string; message: string };
 
@@ -13,7 +13,7 @@ const MASCOT_SIZE = 84;
 export function FormIntro({ scene, title, message }: FormIntroProps) {
   return (
     <View style={styles.row}>
-      <Drawing svg={drawMascot(scene)} width={MASCOT_SIZE} height={MASCOT_SIZE} />
+      <Mascot scene={scene} size={MASCOT_SIZE} />
       <View style={styles.texts}>
         <Text variant="heading" headingLevel={2}>
           {title}

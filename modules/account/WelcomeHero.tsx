@@ -1,12 +1,11 @@
 import { useWindowDimensions, View } from 'react-native';
 
-import { Drawing } from '@/components/ui/Drawing';
+import { Mascot } from '@/components/Mascot';
 import { Text } from '@/components/ui/Text';
 import { RADII } from '@/constants/radii';
 import { SPACE } from '@/constants/spacing';
 import { FIXED_LAYOUT_MAX_FONT_SCALE } from '@/constants/typeScale';
 import { createThemedStyles } from '@/hooks/useTheme';
-import { drawMascot } from '@/printables/mascot';
 
 const MIN_MASCOT_SIZE = 96;
 const MAX_MASCOT_SIZE = 232;
@@ -23,7 +22,7 @@ export function WelcomeHero() {
     <View style={styles.hero}>
       <View style={styles.mascot}>
         <View style={styles.disc} />
-        <Drawing svg={drawMascot('welcome')} width={size} height={size} />
+        <Mascot scene="welcome" size={size} />
       </View>
       <Text
         variant="display"

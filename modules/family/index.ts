@@ -1,7 +1,6 @@
 export { ActivityToasts } from './ActivityToasts';
 export { ChildForm } from './children/ChildForm';
 export { ChildList } from './children/ChildList';
-export { toChoiceOption } from './children/choiceOptions';
 export { HouseholdSection } from './children/HouseholdSection';
 export { useChildEditor } from './children/useChildEditor';
 export { FamilyFields } from './details/FamilyFields';

@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { DocumentButtons } from '@/components/documents';
@@ -7,6 +6,7 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useDispatch } from '@/components/useDispatch';
 import type { Operation } from '@/domain/operations';
+import { useExclusiveTask } from '@/hooks/useExclusiveTask';
 import type { DocumentBuilder } from '@/services/documents/exportDocument';
 import { createId } from '@/services/ids';
 
@@ -24,15 +24,12 @@ export function GeneratedItemActions({
   onRegenerate,
 }: GeneratedItemActionsProps) {
   const dispatch = useDispatch();
-  const isSavingRef = useRef(false);
+  const runExclusively = useExclusiveTask();
   // The button confirms the save by itself, since a toast would cover Regenerate.
   useAnnouncement(isSaved ? 'Saved' : undefined);
 
-  async function saveItem() {
-    if (isSavingRef.current) return;
-    isSavingRef.current = true;
-    await dispatch(createSaveOperation(createId()));
-    isSavingRef.current = false;
+  function saveItem() {
+    runExclusively(() => dispatch(createSaveOperation(createId())));
   }
 
   return (

@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
-import { compareByCreation } from '@/domain/familyData';
 import { formatSeason } from '@/domain/season';
 import { formatList } from '@/domain/text';
+import { useChildren } from '@/hooks/useChildren';
 import { useFamilyData } from '@/hooks/useFamilyData';
 
 export function FamilySection() {
   const navigation = useNavigation();
   const family = useFamilyData((data) => data.family);
-  const children = useFamilyData((data) => data.children);
-  const childNames = [...children].sort(compareByCreation).map((child) => child.name);
+  const children = useChildren();
+  const childNames = children.map((child) => child.name);
   const openDetails = () => navigation.navigate('FamilyDetails');
 
   return (

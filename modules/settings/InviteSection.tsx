@@ -7,6 +7,7 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useRequest } from '@/components/useRequest';
+import { useShareText } from '@/components/useShareText';
 import { SPACE } from '@/constants/spacing';
 import { formatDate, formatTime, toCalendarDate, toClockTime } from '@/domain/dates';
 import { MAX_COUNT } from '@/domain/limits';
@@ -22,7 +23,8 @@ function formatInstant(instant: Date): string {
 }
 
 export function InviteSection() {
-  const { session, platform } = useServices();
+  const { session } = useServices();
+  const shareText = useShareText();
   const confirm = useConfirm();
   const { runRequest, isPending } = useRequest();
   const { inviteCode, inviteExpiresAt, memberIds } = useFamilyData((data) => data.family);
@@ -31,7 +33,7 @@ export function InviteSection() {
   const expiry = formatInstant(new Date(inviteExpiresAt));
 
   function shareCode() {
-    void platform.sharing.shareText(
+    shareText(
       `Join our family on Merrynook with the invite code ${inviteCode}. It works until ${expiry}.`,
     );
   }

@@ -1,4 +1,4 @@
-import { showToast } from '@/components/ui/showToast';
+import { showFailureToast } from '@/components/showFailureToast';
 import { useServices } from '@/hooks/useServices';
 import type { Preferences } from '@/services/preferences';
 
@@ -7,6 +7,6 @@ export function usePreferenceWriter() {
   const { preferences } = useServices();
   return async function savePreferences(changes: Partial<Preferences>): Promise<void> {
     const result = await preferences.updatePreferences(changes);
-    if (!result.ok) showToast({ message: result.failure.message, tone: 'error' });
+    if (!result.ok) showFailureToast(result.failure);
   };
 }

@@ -45,7 +45,7 @@ export type TokenStore = {
 /** A file value for FormData: a descriptor in React Native, a Blob elsewhere. */
 export type UploadPart = Blob | { uri: string; name: string; type: string };
 
-export type DownloadRequest = {
+type DownloadRequest = {
   url: string;
   headers: Record<string, string>;
   fileName: string;
@@ -119,7 +119,7 @@ export type LocationProvider = {
 };
 
 /** `title` becomes the file name; the printer removes unsafe characters and adds `.pdf`. */
-export type PdfRequest = { html: string; paperSize: PaperSize; title: string };
+type PdfRequest = { html: string; paperSize: PaperSize; title: string };
 
 export type PdfFile = { uri: string; fileName: string };
 

@@ -68,7 +68,7 @@ describe('two processes that start together on an empty database', () => {
 describe('one process', () => {
   afterEach(() => deployment.killServers());
 
-  test('refuses to start without a required setting, and names it', async () => {
+  test('exits at start-up without a required setting, and names it', async () => {
     const server = deployment.spawnServer({ MEDIA_DIR: undefined, MAIL_FROM: undefined });
     expect(await server.waitForExit()).toBe(1);
     expect(server.getOutput()).toContain('MEDIA_DIR is not set; MAIL_FROM is not set');

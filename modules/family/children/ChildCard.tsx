@@ -4,13 +4,12 @@ import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
+import { listChoiceOptions } from '@/components/ui/choiceOption';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/spacing';
 import { getChildAge } from '@/domain/children';
 import type { Child } from '@/domain/records';
-
-import { toChoiceOption } from './choiceOptions';
 
 type ChildCardProps = { child: Child; index: number; currentYear: number; onPress: () => void };
 
@@ -37,7 +36,7 @@ export function ChildCard({ child, index, currentYear, onPress }: ChildCardProps
       </View>
       {child.interests.length > 0 && (
         <ChipRow>
-          {child.interests.map(toChoiceOption).map(({ value, label }) => (
+          {listChoiceOptions(child.interests).map(({ value, label }) => (
             <Chip key={value} label={label} />
           ))}
         </ChipRow>

@@ -2,12 +2,12 @@ import { useController } from 'react-hook-form';
 
 import { FormError } from '@/components/FormError';
 import { Banner } from '@/components/ui/Banner';
+import { listChoiceOptions } from '@/components/ui/choiceOption';
 import { MultipleChoiceChips } from '@/components/ui/MultipleChoiceChips';
 import { TextField } from '@/components/ui/TextField';
 import { INTERESTS, type Interest } from '@/domain/enums';
 import { MAX_COUNT } from '@/domain/limits';
 
-import { toChoiceOption } from './choiceOptions';
 import type { ChildEditor } from './useChildEditor';
 
 type ChildFormProps = Pick<ChildEditor, 'form' | 'isDeletedElsewhere'>;
@@ -54,7 +54,7 @@ export function ChildForm({ form, isDeletedElsewhere }: ChildFormProps) {
         label="Interests"
         hint={`${field.value.length} of ${MAX_COUNT.interests} chosen. Crafts are built around them.`}
         error={fieldState.error?.message}
-        options={INTERESTS.map(toChoiceOption)}
+        options={listChoiceOptions(INTERESTS)}
         values={field.value}
         onChange={selectInterests}
       />

@@ -6,9 +6,8 @@ import { EmptyPanel } from '@/components/ui/EmptyPanel';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/spacing';
 import { getYear } from '@/domain/dates';
-import { compareByCreation } from '@/domain/familyData';
 import { MAX_COUNT } from '@/domain/limits';
-import { useFamilyData } from '@/hooks/useFamilyData';
+import { useChildren } from '@/hooks/useChildren';
 import { useToday } from '@/hooks/useToday';
 import { drawMascot } from '@/printables/mascot';
 
@@ -18,7 +17,7 @@ type ChildListProps = { onSkip: () => void };
 
 export function ChildList({ onSkip }: ChildListProps) {
   const navigation = useNavigation();
-  const children = useFamilyData((data) => data.children);
+  const children = useChildren();
   const currentYear = getYear(useToday());
   const addChild = () => navigation.navigate('ChildEditor', {});
 
@@ -36,7 +35,7 @@ export function ChildList({ onSkip }: ChildListProps) {
 
   return (
     <View style={styles.list}>
-      {[...children].sort(compareByCreation).map((child, index) => (
+      {children.map((child, index) => (
         <ChildCard
           key={child.id}
           child={child}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { listChoiceOptions } from '@/components/ui/choiceOption';
 import { MultipleChoiceChips } from '@/components/ui/MultipleChoiceChips';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
@@ -9,8 +10,6 @@ import { SPACE } from '@/constants/spacing';
 import { ALLERGENS, type Allergen } from '@/domain/enums';
 import type { OperationInput } from '@/domain/operations';
 import { useFamilyData } from '@/hooks/useFamilyData';
-
-import { toChoiceOption } from './choiceOptions';
 
 export function HouseholdSection() {
   const dispatch = useDispatch();
@@ -57,7 +56,7 @@ export function HouseholdSection() {
         <MultipleChoiceChips
           label="Foods to avoid"
           isLabelHidden
-          options={ALLERGENS.map(toChoiceOption)}
+          options={listChoiceOptions(ALLERGENS)}
           values={avoidedFoods}
           onChange={updateAvoidedFoods}
         />

@@ -8,6 +8,7 @@ import { useConfirm } from '@/components/ui/useConfirm';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { pickChangedFields } from '@/domain/changedFields';
 import { familyDetailsSchema, type FamilyDetails } from '@/domain/inputs';
+import { useExclusiveTask } from '@/hooks/useExclusiveTask';
 import { useFamilyDataReader } from '@/hooks/useFamilyData';
 import { useServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
@@ -22,6 +23,7 @@ export function useFamilyEditor() {
   const { session } = useServices();
   const readFamilyData = useFamilyDataReader();
   const confirm = useConfirm();
+  const runExclusively = useExclusiveTask();
   const today = useToday();
   const [initialValues] = useState(() => pickDetails(readFamilyData().family));
   const form = useForm({
@@ -45,5 +47,5 @@ export function useFamilyEditor() {
     leaveScreen();
   }
 
-  return { form, isSubmitting, submitForm: () => void form.handleSubmit(saveDetails)() };
+  return { form, isSubmitting, submitForm: () => runExclusively(form.handleSubmit(saveDetails)) };
 }

@@ -11,7 +11,7 @@ import { formatAgeRange, type CatalogIdea } from '@/domain/ideas';
 import { useFamilyData } from '@/hooks/useFamilyData';
 import { useToday } from '@/hooks/useToday';
 
-import { getKindLabel, getOptionLabel, MESS_OPTIONS } from '../labels';
+import { getKindLabel, MESS_LABELS } from '../labels';
 import { PlannedBadge } from '../PlannedBadge';
 import { listWarnings } from './warnings';
 
@@ -33,7 +33,7 @@ export function IdeaOverview({ idea }: IdeaOverviewProps) {
           <Chip label={getKindLabel(idea)} tone="pine" />
           <Chip label={`${idea.minutes} min`} icon="clock" />
           <Chip label={formatAgeRange(idea)} icon="smile" />
-          <Chip label={getOptionLabel(MESS_OPTIONS, idea.mess)} icon="wind" />
+          <Chip label={MESS_LABELS[idea.mess]} icon="wind" />
           {idea.room !== '' && <Chip label={idea.room} icon="map-pin" />}
           <PlannedBadge ideaId={idea.id} />
         </ChipRow>

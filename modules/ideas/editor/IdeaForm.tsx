@@ -2,13 +2,15 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { FormError } from '@/components/FormError';
+import { listChoiceOptions } from '@/components/ui/choiceOption';
 import { SingleChoiceChips } from '@/components/ui/SingleChoiceChips';
 import { TextField } from '@/components/ui/TextField';
 import { TextListField } from '@/components/ui/TextListField';
 import { SPACE } from '@/constants/spacing';
+import { IDEA_CATEGORIES, MESS_LEVELS } from '@/domain/enums';
 import { MAX_COUNT, MAX_LENGTH } from '@/domain/limits';
 
-import { CATEGORY_OPTIONS, MESS_OPTIONS } from '../labels';
+import { CATEGORY_LABELS, MESS_LABELS } from '../labels';
 import type { IdeaEditor } from './useIdeaEditor';
 
 type IdeaFormProps = Pick<IdeaEditor, 'form'>;
@@ -35,7 +37,7 @@ export function IdeaForm({ form: { control } }: IdeaFormProps) {
       />
       <SingleChoiceChips
         label="Category"
-        options={CATEGORY_OPTIONS}
+        options={listChoiceOptions(IDEA_CATEGORIES, CATEGORY_LABELS)}
         value={category.value}
         onChange={category.onChange}
       />
@@ -65,7 +67,7 @@ export function IdeaForm({ form: { control } }: IdeaFormProps) {
       />
       <SingleChoiceChips
         label="Mess level"
-        options={MESS_OPTIONS}
+        options={listChoiceOptions(MESS_LEVELS, MESS_LABELS)}
         value={mess.value}
         onChange={mess.onChange}
       />

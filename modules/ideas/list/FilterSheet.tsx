@@ -1,12 +1,12 @@
-import type { ChoiceOption } from '@/components/ui/choiceOption';
+import { listChoiceOptions, type ChoiceOption } from '@/components/ui/choiceOption';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { SingleChoiceChips } from '@/components/ui/SingleChoiceChips';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { AGE_BANDS } from '@/domain/enums';
+import { AGE_BANDS, IDEA_CATEGORIES, MESS_LEVELS } from '@/domain/enums';
 import { formatCount } from '@/domain/text';
 
-import { CATEGORY_OPTIONS, MESS_OPTIONS } from '../labels';
+import { CATEGORY_LABELS, MESS_LABELS } from '../labels';
 import type { IdeaFilters } from './ideaSearch';
 import type { IdeaSearch } from './useIdeaSearch';
 
@@ -18,8 +18,6 @@ type FilterSheetProps = {
 };
 
 const ANY_OPTION = { value: null, label: 'Any' };
-
-const AGE_BAND_OPTIONS = AGE_BANDS.map((value) => ({ value, label: value }));
 
 const PROPS_OPTIONS: ChoiceOption<IdeaFilters['props']>[] = [
   { value: 'none', label: 'No props' },
@@ -39,19 +37,19 @@ export function FilterSheet({ search, isOpen, onApply, onCancel }: FilterSheetPr
     >
       <SingleChoiceChips
         label="Category"
-        options={[ANY_OPTION, ...CATEGORY_OPTIONS]}
+        options={[ANY_OPTION, ...listChoiceOptions(IDEA_CATEGORIES, CATEGORY_LABELS)]}
         value={filters.category}
         onChange={(category) => changeFilters({ category })}
       />
       <SingleChoiceChips
         label="Age band"
-        options={[ANY_OPTION, ...AGE_BAND_OPTIONS]}
+        options={[ANY_OPTION, ...listChoiceOptions(AGE_BANDS)]}
         value={filters.ageBand}
         onChange={(ageBand) => changeFilters({ ageBand })}
       />
       <SingleChoiceChips
         label="Mess level"
-        options={[ANY_OPTION, ...MESS_OPTIONS]}
+        options={[ANY_OPTION, ...listChoiceOptions(MESS_LEVELS, MESS_LABELS)]}
         value={filters.mess}
         onChange={(mess) => changeFilters({ mess })}
       />

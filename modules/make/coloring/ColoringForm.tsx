@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { listChoiceOptions } from '@/components/ui/choiceOption';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { SingleChoiceChips } from '@/components/ui/SingleChoiceChips';
 import { SPACE } from '@/constants/spacing';
@@ -46,7 +47,7 @@ export function ColoringForm({ choices, onChange }: ColoringFormProps) {
       <SingleChoiceChips
         label="Complexity"
         hint={COMPLEXITY_HINTS[choices.complexity]}
-        options={COMPLEXITIES.map((value) => ({ value, label: COMPLEXITY_LABELS[value] }))}
+        options={listChoiceOptions(COMPLEXITIES, COMPLEXITY_LABELS)}
         value={choices.complexity}
         onChange={(complexity) => onChange({ ...choices, complexity })}
       />

@@ -1,21 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 
-import type { ChoiceOption } from '@/components/ui/choiceOption';
+import { listChoiceOptions, type ChoiceOption } from '@/components/ui/choiceOption';
 import { MultipleChoiceChips } from '@/components/ui/MultipleChoiceChips';
 import { SingleChoiceChips } from '@/components/ui/SingleChoiceChips';
 import { listDifficulties } from '@/domain/children';
 import { getYear } from '@/domain/dates';
 import { AGE_BANDS, DIFFICULTIES, INTERESTS } from '@/domain/enums';
-import { compareByCreation } from '@/domain/familyData';
 import { MAX_COUNT } from '@/domain/limits';
-import { useFamilyData } from '@/hooks/useFamilyData';
+import { useChildren } from '@/hooks/useChildren';
 import { useToday } from '@/hooks/useToday';
-import { toChoiceOption } from '@/modules/family';
-import { createSeed } from '@/services/ids';
 
 import { GeneratorCard } from '../GeneratorCard';
 import { DIFFICULTY_LABELS } from '../labels';
-import { type CraftChoices, resolveCraftChoices } from './craftChoices';
+import { resolveCraftChoices, type CraftChoices } from './craftChoices';
+import { createCraftSeed } from './craftSeeds';
 import { CraftSummary } from './CraftSummary';
 
 type CraftFormProps = { choices: CraftChoices; onChange: (choices: CraftChoices) => void };
@@ -23,7 +21,7 @@ type CraftFormProps = { choices: CraftChoices; onChange: (choices: CraftChoices)
 export function CraftForm({ choices, onChange }: CraftFormProps) {
   const navigation = useNavigation();
   const currentYear = getYear(useToday());
-  const children = [...useFamilyData((data) => data.children)].sort(compareByCreation);
+  const children = useChildren();
   const { child, ...options } = resolveCraftChoices(choices, children, currentYear);
   const offeredDifficulties = listDifficulties(options.ageBand);
 
@@ -41,7 +39,7 @@ export function CraftForm({ choices, onChange }: CraftFormProps) {
     navigation.navigate('GeneratedCraft', {
       ...options,
       childId: child?.id ?? null,
-      seed: createSeed(),
+      seed: createCraftSeed(options),
     });
   }
 
@@ -65,13 +63,13 @@ export function CraftForm({ choices, onChange }: CraftFormProps) {
         <>
           <SingleChoiceChips
             label="Age band"
-            options={AGE_BANDS.map(toChoiceOption)}
+            options={listChoiceOptions(AGE_BANDS)}
             value={choices.ageBand}
             onChange={(ageBand) => onChange({ ...choices, ageBand })}
           />
           <MultipleChoiceChips
             label={`Interests (up to ${MAX_COUNT.interests})`}
-            options={INTERESTS.map(toChoiceOption)}
+            options={listChoiceOptions(INTERESTS)}
             values={choices.interests}
             maxCount={MAX_COUNT.interests}
             onChange={(interests) => onChange({ ...choices, interests })}

@@ -1,13 +1,12 @@
 import { View } from 'react-native';
 
-import { Drawing } from '@/components/ui/Drawing';
+import { Mascot } from '@/components/Mascot';
 import { Text } from '@/components/ui/Text';
 import { RADII } from '@/constants/radii';
 import { SPACE } from '@/constants/spacing';
 import type { Craft } from '@/domain/records';
 import { formatList } from '@/domain/text';
 import { createThemedStyles } from '@/hooks/useTheme';
-import { drawMascot } from '@/printables/mascot';
 
 type CraftSummaryProps = Pick<Craft, 'ageBand' | 'interests'> & {
   childName: string | undefined;
@@ -24,7 +23,7 @@ export function CraftSummary({ childName, ageBand, interests, isCompact }: Craft
 
   return (
     <View style={styles.summary}>
-      <Drawing svg={drawMascot('make')} width={isCompact ? COMPACT_MASCOT_SIZE : MASCOT_SIZE} />
+      <Mascot scene="make" size={isCompact ? COMPACT_MASCOT_SIZE : MASCOT_SIZE} />
       <View style={styles.texts}>
         <Text variant="heading" headingLevel={2} numberOfLines={3}>
           {childName ? `A craft for ${childName}` : 'Craft time'}

@@ -4,6 +4,7 @@ import { setFormFailure } from '@/components/setFormFailure';
 import { showToast } from '@/components/ui/showToast';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { useDispatch } from '@/components/useDispatch';
+import { useShareText } from '@/components/useShareText';
 import { formatDate, type CalendarDate } from '@/domain/dates';
 import type { DayPlan } from '@/domain/records';
 import { useExclusiveTask } from '@/hooks/useExclusiveTask';
@@ -20,7 +21,8 @@ import { usePlanForm } from './usePlanForm';
 export type DayEditor = ReturnType<typeof useDayEditor>;
 
 export function useDayEditor(date: CalendarDate) {
-  const { session, platform } = useServices();
+  const { session } = useServices();
+  const shareText = useShareText();
   const userId = useUser().id;
   const readFamilyData = useFamilyDataReader();
   const dispatch = useDispatch();
@@ -59,9 +61,7 @@ export function useDayEditor(date: CalendarDate) {
 
   function sharePlan() {
     const content = toPlanContent(form.getValues(), date);
-    platform.sharing
-      .shareText(formatShareText(date, content, readFamilyData().family.elfName))
-      .catch(() => showToast({ message: 'Sharing didn’t work. Try again.', tone: 'error' }));
+    shareText(formatShareText(date, content, readFamilyData().family.elfName));
   }
 
   return {

@@ -1,15 +1,12 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TimeSheet } from '@/components/ui/TimeSheet';
 import { useDispatch } from '@/components/useDispatch';
-import { SPACE } from '@/constants/spacing';
 import { formatTime } from '@/domain/dates';
 import { SECRET_REMINDER_TITLE } from '@/domain/reminders';
 import { useFamilyData } from '@/hooks/useFamilyData';
@@ -17,13 +14,17 @@ import { usePreference } from '@/hooks/usePreference';
 import { useServices } from '@/hooks/useServices';
 
 import { usePreferenceWriter } from '../usePreferenceWriter';
+import { PermissionNotice } from './PermissionNotice';
 
 export function RemindersSection() {
-  const { notifications, platform } = useServices();
+  const { notifications } = useServices();
   const dispatch = useDispatch();
   const savePreferences = usePreferenceWriter();
   const reminderTime = useFamilyData((data) => data.family.reminderTime);
   const permission = useStore(notifications.permissionStore);
+  const hasRequested = usePreference('hasRequestedNotificationPermission');
+  // Android can prompt once more after the first denial, so that one leaves it requestable.
+  const isDenied = permission === 'blocked' || (permission === 'requestable' && hasRequested);
   const isEnabled = usePreference('areNotificationsEnabled') && permission === 'granted';
   const showsDetails = usePreference('showsNotificationDetails');
   const [isTimeSheetOpen, setIsTimeSheetOpen] = useState(false);
@@ -52,25 +53,10 @@ export function RemindersSection() {
             label="Notifications"
             description="Reminders and family updates"
             isOn={isEnabled}
-            isDisabled={permission === 'blocked'}
+            isDisabled={isDenied}
             onChange={(isOn) => void setNotificationsEnabled(isOn)}
           />
-          {permission === 'blocked' && (
-            <View style={styles.explanation}>
-              <Banner
-                tone="warning"
-                icon="bell-off"
-                message="Notifications for Merrynook are turned off in your phone’s settings, so it can’t remind you."
-              />
-              <Button
-                label="Open settings"
-                icon="external-link"
-                variant="tinted"
-                isCompact
-                onPress={() => void platform.systemSettings.openSettings()}
-              />
-            </View>
-          )}
+          {isDenied && <PermissionNotice canAskAgain={permission === 'requestable'} />}
         </View>
         <SwitchRow
           icon={showsDetails ? 'eye' : 'eye-off'}
@@ -100,5 +86,3 @@ export function RemindersSection() {
     </>
   );
 }
-
-const styles = StyleSheet.create({ explanation: { gap: SPACE.sm, paddingBottom: SPACE.md } });
