@@ -9,7 +9,6 @@ import { MESSY_FREE_SCENES } from './messyFree';
 import { OCCASION_IDEAS } from './occasions';
 import { SILLY_SCENES } from './silly';
 
-export { findPropByName } from '../props';
 export type { BuiltInIdea } from './buildIdea';
 export { listCautions } from './cautions';
 

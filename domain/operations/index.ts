@@ -12,7 +12,7 @@ import * as savedItemOperations from './savedItems';
 import * as scheduleOperations from './schedule';
 import { swapDays } from './swap';
 
-export type { Effect, OperationContext, OperationDefinition, Scope };
+export type { Effect, OperationContext, Scope };
 
 /** Every write that works offline. The client and the server both apply these definitions. */
 export const OPERATIONS = {

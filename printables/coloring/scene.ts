@@ -7,7 +7,7 @@ import type { PartName } from './catalog';
 export type Candidates = readonly PartName[];
 
 /** One counted part: which parts may fill it, and where its origin goes, in page millimeters. */
-export type Slot = readonly [
+type Slot = readonly [
   candidates: Candidates,
   x: number,
   y: number,

@@ -6,7 +6,7 @@ import { ARTWORK_STYLES, renderArtworkSheet } from './layout/artworkSheet';
 import { html, type Markup, renderSvg } from './layout/html';
 import { createDocument, type PageSetup, type PrintableDocument } from './layout/page';
 
-export type PrintableCraft = Pick<
+type PrintableCraft = Pick<
   Craft,
   'title' | 'ageBand' | 'difficulty' | 'minutes' | 'materials' | 'steps'
 > & { templateSvg: string; previewSvg: string | null };

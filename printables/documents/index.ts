@@ -1,10 +1,6 @@
 export { buildColoringDocument } from './coloringPage';
-export { buildCraftDocument, buildCraftTemplateDocument, type PrintableCraft } from './craft';
-export {
-  buildKeepsakeDocument,
-  type KeepsakeDay,
-  type PrintableKeepsake,
-} from './keepsake/keepsake';
+export { buildCraftDocument, buildCraftTemplateDocument } from './craft';
+export { buildKeepsakeDocument, type PrintableKeepsake } from './keepsake/keepsake';
 export type { PageSetup, PrintableDocument } from './layout/page';
 export type { PrintablePhoto } from './layout/photoGrid';
 export { buildLetterDocument, MAX_LETTER_LENGTH } from './letter';

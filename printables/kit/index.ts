@@ -38,7 +38,7 @@ export { type ColorRole, PALETTE } from './palette';
 export { formatPathData } from './pathData';
 export { sampleCurve } from './sampling';
 export { createArc, createBlob, createSymmetricBlob } from './splines';
-export { type Canvas, createSvg, PAGE_CANVAS } from './svg';
+export { createSvg, PAGE_CANVAS } from './svg';
 export {
   type Bounds,
   fitPart,

@@ -1,5 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
-
 import { COLORING_THEMES, type ColoringTheme, COMPLEXITIES } from '@/domain/enums';
 
 import { PARTS, SUBJECTS } from '../catalog';

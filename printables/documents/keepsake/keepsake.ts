@@ -13,7 +13,7 @@ import { ENTRY_STYLES, renderEntryPages } from './entryPages';
 import type { Entry } from './pagination';
 
 /** A child reads the book, so a day has no field for the parents' steps or props. */
-export type KeepsakeDay = {
+type KeepsakeDay = {
   date: CalendarDate;
   /** Empty for a date that has photos but no plan, as is `elfNote`. */
   spotTitle: string;

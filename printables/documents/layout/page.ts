@@ -23,7 +23,7 @@ const CSS_PIXELS_PER_CENTIMETER = 96 / 2.54;
 /** WebKit lays out print at 1.25 pixels per point, so a CSS centimeter would print 7% too large. */
 const WEBKIT_PIXELS_PER_CENTIMETER = 35.35;
 
-export const STORY_FONT = `Palatino, 'Palatino Linotype', P052, 'Noto Serif', serif`;
+const STORY_FONT = `Palatino, 'Palatino Linotype', P052, 'Noto Serif', serif`;
 
 const CONTENT_SECURITY_POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'";
 
