@@ -15,7 +15,7 @@ import {
   noContentResponse,
   userResponse,
 } from './responseSchemas';
-import { sendRequest } from './sendRequest';
+import { REQUEST_TIMEOUT_MS, sendRequest } from './sendRequest';
 
 /** For an upload or a full pull, which can take far longer than a poll on a weak signal. */
 const TRANSFER_TIMEOUT_MS = 90_000;
@@ -37,6 +37,7 @@ function createRequestSender(defaults: AxiosRequestConfig) {
 function createAuthorizedBackend(apiUrl: string, token: string): AuthorizedBackend {
   const headers = { Authorization: `Bearer ${token}` };
   const callApi = createRequestSender({ baseURL: apiUrl, headers });
+  let hasPullTimedOut = false;
 
   return {
     logOut: () => callApi('POST', '/auth/logout', noContentResponse),
@@ -54,12 +55,17 @@ function createAuthorizedBackend(apiUrl: string, token: string): AuthorizedBacke
     removeMember: (familyId, memberId) =>
       callApi('DELETE', `/families/${familyId}/members/${memberId}`, noContentResponse),
 
-    getChanges(familyId, cursor) {
-      const url = `/families/${familyId}/changes`;
+    async getChanges(familyId, cursor) {
+      const isFullPull = cursor === null;
       // The API never answers a full pull with 204, which would leave the client without a cursor.
-      return cursor === null
-        ? callApi('GET', url, changesSchema, { timeout: TRANSFER_TIMEOUT_MS })
-        : callApi('GET', url, changesResponse, { params: { cursor } });
+      const schema = isFullPull ? changesSchema : changesResponse;
+      const result = await callApi('GET', `/families/${familyId}/changes`, schema, {
+        params: { cursor },
+        // A timeout may mean that many changes are waiting, so the retry gets longer.
+        timeout: isFullPull || hasPullTimedOut ? TRANSFER_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
+      });
+      hasPullTimedOut = !result.ok && result.failure.kind === 'timeout';
+      return result;
     },
     sendOperation({ familyId, operationId, operation, cursor }) {
       const { method, path, body } = toRequest(operation);

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { toFailure, toSuccess, type Failure, type Result } from '../result';
 import { classifyApiError } from './classifyApiError';
 
-const REQUEST_TIMEOUT_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = 15_000;
 
 const OFFLINE: Failure = {
   kind: 'offline',

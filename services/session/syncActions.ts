@@ -24,6 +24,12 @@ export function createSyncActions(
     }
   }
 
+  /** While the server is failing or limiting, a new edit waits for the next scheduled poll. */
+  function isBackingOff(): boolean {
+    const kind = store.getState().syncFailure?.kind;
+    return kind === 'serverError' || kind === 'rateLimited';
+  }
+
   /** The user may create or join a family on another device. */
   async function pollMembership(context: SessionContext): Promise<Result> {
     const account = await context.backend.getAccount();
@@ -54,7 +60,7 @@ export function createSyncActions(
           replica.enqueueOperation(operation, createId(), getNow().toISOString()),
         );
         const result = write.ok ? write.value : write;
-        if (result.ok) void synchronize();
+        if (result.ok && !isBackingOff()) void synchronize();
         return result;
       }),
 

@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { IdeaPicture } from '@/components/IdeaPicture';
@@ -15,9 +14,6 @@ type DayThumbnailProps = {
   isEnabled?: boolean;
 };
 
-// Distinct from a null ideaId, which has a generic picture.
-const NO_PICTURE = false;
-
 /** The day's photo, or else its idea's picture. */
 export function DayThumbnail({
   day: { plan, coverPhoto },
@@ -25,19 +21,13 @@ export function DayThumbnail({
   isEnabled = true,
 }: DayThumbnailProps) {
   const styles = useStyles();
-  const needsIdeaPicture = isEnabled && plan !== undefined && !coverPhoto;
-  // A picture is far heavier than the text beside it, so it follows in a low-priority render.
-  const pictureIdeaId = useDeferredValue(needsIdeaPicture ? plan.ideaId : NO_PICTURE, NO_PICTURE);
-
   return (
     <View
       style={[styles.frame, plan ? styles.filled : styles.empty, { width: size, height: size }]}
     >
       {!plan && <Icon name="plus" tone="muted" />}
       {isEnabled && coverPhoto && <PhotoThumbnail photo={coverPhoto} size={size} />}
-      {needsIdeaPicture && pictureIdeaId !== NO_PICTURE && (
-        <IdeaPicture ideaId={pictureIdeaId} size={size} />
-      )}
+      {isEnabled && plan && !coverPhoto && <IdeaPicture ideaId={plan.ideaId} size={size} />}
     </View>
   );
 }
