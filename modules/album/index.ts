@@ -12,5 +12,6 @@ export { usePhotoEditor } from './editor/usePhotoEditor';
 export { AlbumBrowser } from './grid/AlbumBrowser';
 export { DayPhotos } from './grid/DayPhotos';
 export { EmptyAlbum } from './grid/EmptyAlbum';
+export { FormerFamilyPhotos } from './grid/FormerFamilyPhotos';
 export { PhotoTile } from './grid/PhotoTile';
 export { PhotoThumbnail } from './images/PhotoThumbnail';

@@ -63,7 +63,7 @@ export type FileStore = {
   listPhotos(): Promise<string[]>;
   /** Resolves to the size in bytes, or null when the file does not exist. */
   getPhotoSize(name: string): Promise<number | null>;
-  /** A URI for display, valid until the app exits. */
+  /** A URI for display or sharing, valid until the app exits. */
   getPhotoUri(name: string): string;
   createUploadPart(name: string): Promise<UploadPart>;
   /** Succeeds when the file does not exist. */
@@ -141,7 +141,7 @@ export type HtmlViewProps = { html: string; accessibilityLabel: string };
 /** A call resolves when it is cancelled, and is ignored while the share sheet is open. */
 export type Sharing = {
   shareText(text: string): Promise<void>;
-  /** `uri` names a local JPEG: from FileStore.copyPhoto or FileStore.downloadFile. */
+  /** `uri` names a local JPEG: from FileStore. */
   shareImage(uri: string): Promise<void>;
   sharePdf(pdf: PdfFile): Promise<void>;
 };

@@ -2,6 +2,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import type { SessionState } from '../session/sessionStore';
 import type { PhotoDependencies } from './dependencies';
+import { createDetachedFiles } from './detachedFiles';
 import type { DayLink } from './importPhoto';
 import { createPhotoFiles } from './photoFiles';
 import {
@@ -12,7 +13,7 @@ import {
 } from './photoImporter';
 import { createPhotoStore, type ImportReport, type PhotoState } from './photoStore';
 import { isOffline } from './uploader';
-import { getUserFilePrefix, type PhotoOwner } from './uploadJournal';
+import { listUserFiles, type PhotoOwner } from './uploadJournal';
 import { createUploadQueue, type CloseReason, type UploadQueue } from './uploadQueue';
 
 type OwnerContext = { queue: UploadQueue; importer: PhotoImporter };
@@ -26,6 +27,7 @@ export function createPhotoService(dependencies: PhotoDependencies) {
   const { session, platform } = dependencies;
   const { files, crashReporter } = platform;
   const store = createPhotoStore();
+  const { loadDetachedFiles, discardDetachedFile } = createDetachedFiles(dependencies, store);
   const reportError = (error: unknown) => crashReporter.reportError('sync-failure', error);
   let current: OwnerContext | undefined;
 
@@ -59,6 +61,13 @@ export function createPhotoService(dependencies: PhotoDependencies) {
     await current?.queue.processEntries().catch(reportError);
   }
 
+  function handleUserChange({ user, data }: SessionState, previous: SessionState): void {
+    if (!user || user === previous.user) return;
+    if (!data) loadDetachedFiles(user.id).catch(reportError);
+    const hasLeftFamily = previous.user?.familyId && previous.user.familyId !== user.familyId;
+    if (hasLeftFamily) files.clearCaches().catch(reportError);
+  }
+
   function handleSessionChange(state: SessionState, previous: SessionState): void {
     const owner = selectOwner(state);
     const hasNewOwner = !shallow(owner, current?.queue.owner);
@@ -68,6 +77,7 @@ export function createPhotoService(dependencies: PhotoDependencies) {
     if (hasNewOwner && owner) openContext(owner);
     if (hasReconnected) current?.queue.clearBackoffs();
     if (hasNewOwner || hasReconnected || hasChanges) void flushUploads();
+    handleUserChange(state, previous);
   }
 
   return {
@@ -86,9 +96,7 @@ export function createPhotoService(dependencies: PhotoDependencies) {
     /** Called on sign-out. A user whose session merely expired keeps their queued photos. */
     async deleteUserFiles(userId: string): Promise<void> {
       closeContext('signedOut');
-      for (const name of await files.listPhotos()) {
-        if (name.startsWith(getUserFilePrefix(userId))) await files.deletePhoto(name);
-      }
+      for (const name of await listUserFiles(files, userId)) await files.deletePhoto(name);
       await files.clearCaches();
     },
 
@@ -105,5 +113,7 @@ export function createPhotoService(dependencies: PhotoDependencies) {
 
     /** Deletes the file of a rejected photo, which has no record to delete. */
     discardPhoto: async (id: string) => current?.queue.discardPhoto(id).catch(reportError),
+
+    discardDetachedFile: (fileName: string) => discardDetachedFile(fileName).catch(reportError),
   };
 }

@@ -4,7 +4,7 @@ import type { PrintablePhoto } from '@/printables/documents';
 import { toFailure, toSuccess, UNAUTHORIZED_FAILURE, type Failure, type Result } from '../result';
 import type { PhotoDependencies } from './dependencies';
 import { PHOTO_JPEG_OPTIONS, UNDECODABLE_FAILURE } from './importPhoto';
-import type { LocalPhoto, PhotoStore } from './photoStore';
+import type { PhotoStore } from './photoStore';
 
 const NOT_UPLOADED: Failure = {
   kind: 'unavailable',
@@ -72,6 +72,6 @@ export function createPhotoFiles({ session, platform }: PhotoDependencies, store
       const file = await getLocalPhotoUri(photo);
       return file.ok ? shareFile(file.value) : file;
     },
-    shareRejectedPhoto: ({ fileName }: LocalPhoto) => shareFile(files.getPhotoUri(fileName)),
+    shareUnsentFile: (fileName: string) => shareFile(files.getPhotoUri(fileName)),
   };
 }

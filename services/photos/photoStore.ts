@@ -28,6 +28,8 @@ export type ImportReport = {
 
 export type PhotoState = {
   localPhotos: ReadonlyMap<string, LocalPhoto>;
+  /** The user's files while they have no family, or its data has not loaded. Otherwise empty. */
+  detachedFileNames: string[];
   importProgress: ImportProgress | null;
   /** Finished imports that the user has not been told about, oldest first. */
   importReports: ImportReport[];
@@ -38,6 +40,7 @@ export type PhotoStore = StoreApi<PhotoState>;
 export function createPhotoStore(): PhotoStore {
   return createStore<PhotoState>(() => ({
     localPhotos: new Map(),
+    detachedFileNames: [],
     importProgress: null,
     importReports: [],
   }));

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { toCalendarDate } from '@/domain/dates';
 
+import type { FileStore } from '../device/platform';
 import { getUserPrefix } from '../storage/keys';
 import { listKeys, parseStoredValue, readEntries } from '../storage/keyValueStorage';
 import type { PhotoDependencies } from './dependencies';
@@ -46,8 +47,13 @@ export type UploadJournal = ReturnType<typeof createUploadJournal>;
 
 const FILE_EXTENSION = '.jpg';
 
-export function getUserFilePrefix(userId: string): string {
-  return `${userId}_`;
+export function parseFileName(fileName: string): PhotoOwner & { id: string } {
+  const [userId = '', familyId = '', id = ''] = fileName.replace(FILE_EXTENSION, '').split('_');
+  return { userId, familyId, id };
+}
+
+export async function listUserFiles(files: FileStore, userId: string): Promise<string[]> {
+  return (await files.listPhotos()).filter((name) => parseFileName(name).userId === userId);
 }
 
 function createEntry(id: string, draft: PhotoDraft): UploadEntry {
@@ -61,18 +67,18 @@ function createEntry(id: string, draft: PhotoDraft): UploadEntry {
 export function createUploadJournal(
   { storage, platform: { files, crashReporter } }: PhotoDependencies,
   { userId, familyId }: PhotoOwner,
-  onChange: () => void,
+  onChange?: () => void,
 ) {
   // Not under the family's prefix, whose keys are deleted on leaving: the user may rejoin.
   const keyPrefix = `${getUserPrefix(userId)}uploads/${familyId}/`;
-  const filePrefix = `${getUserFilePrefix(userId)}${familyId}_`;
   const entries = new Map<string, UploadEntry>();
-  const getFileName = (id: string) => filePrefix + id + FILE_EXTENSION;
+  const getFileName = (id: string) => [userId, familyId, id].join('_') + FILE_EXTENSION;
 
   async function loadEntries(): Promise<void> {
-    const fileIds = (await files.listPhotos())
-      .filter((name) => name.startsWith(filePrefix))
-      .map((name) => name.slice(filePrefix.length, -FILE_EXTENSION.length));
+    const fileIds = (await listUserFiles(files, userId))
+      .map(parseFileName)
+      .filter((file) => file.familyId === familyId)
+      .map(({ id }) => id);
     // These defaults remain only for a file whose entry is unreadable.
     for (const id of fileIds)
       entries.set(id, createEntry(id, { takenOn: toCalendarDate(new Date()) }));
@@ -86,7 +92,7 @@ export function createUploadJournal(
       const wasInterrupted = entry.status === 'uploading' || entry.status === 'uploaded';
       entries.set(entry.id, wasInterrupted ? { ...entry, status: 'confirmed' } : entry);
     }
-    onChange();
+    onChange?.();
   }
 
   return {
@@ -101,7 +107,7 @@ export function createUploadJournal(
       await storage.setItem(keyPrefix + id, JSON.stringify(entry));
       await files.importPhoto(sourceUri, getFileName(id));
       entries.set(id, entry);
-      onChange();
+      onChange?.();
       return entry;
     },
 
@@ -111,7 +117,7 @@ export function createUploadJournal(
       if (!previous) return;
       const entry = { ...previous, ...changes };
       entries.set(id, entry);
-      onChange();
+      onChange?.();
       await storage
         .setItem(keyPrefix + id, JSON.stringify(entry))
         .catch((error) => crashReporter.reportError('sync-failure', error));
@@ -119,7 +125,7 @@ export function createUploadJournal(
 
     async removeEntry(id: string): Promise<void> {
       entries.delete(id);
-      onChange();
+      onChange?.();
       await files.deletePhoto(getFileName(id));
       await storage.removeItem(keyPrefix + id);
     },

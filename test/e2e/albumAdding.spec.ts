@@ -11,6 +11,8 @@ import {
   openAlbum,
 } from './album/support';
 import {
+  callApi,
+  createCoParent,
   createParent,
   createPlan,
   expect,
@@ -19,6 +21,7 @@ import {
   resumeApp,
   saveScreenshots,
   setPermission,
+  takeSharedItem,
   test,
   type Parent,
 } from './support';
@@ -168,11 +171,37 @@ test('a photo over the quota stays on the device until Retry adds it', async ({ 
   });
   await addPhotos(page, 'Camera', [await createSampleFile()]);
   await expect(page.getByRole('dialog')).toContainText('The album is full.');
-  await page.keyboard.press('Escape');
+  await getButton(page, 'Got it').click();
   await expect(page.getByText('Only on this phone')).toBeVisible();
   await auditScreen(page, 'album-rejected');
 
   await getButton(page, 'Retry').click();
 
   await expect(getTiles(page, 'Uploaded')).toBeVisible();
+});
+
+test('a removed member can still share a queued photo, and is warned before signing out', async ({
+  page,
+}) => {
+  const owner = await createParent();
+  const member = await createCoParent(owner);
+  await openAlbum(page, member, OFF_SEASON_TIME);
+  await page.route('**/media', (route) => route.abort('connectionreset'));
+  await addPhotos(page, 'Camera', [await createSampleFile()]);
+  await expect.poll(async () => (await fetchRecords(owner)).photos).toHaveLength(1);
+
+  await callApi({
+    method: 'DELETE',
+    path: `/families/${owner.family.id}/members/${member.id}`,
+    token: owner.token,
+  });
+  await resumeApp(page);
+  await expect(page.getByText('Only on this phone')).toBeVisible();
+  await getButton(page, 'Got it').click();
+  await auditScreen(page, 'album-former-family');
+
+  await getButton(page, 'Share').click();
+  expect(await takeSharedItem(page)).toMatchObject({ type: 'image' });
+  await getButton(page, 'Sign out').click();
+  await expect(page.getByText('1 photo not sent yet')).toBeVisible();
 });

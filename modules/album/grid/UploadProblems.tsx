@@ -3,11 +3,11 @@ import { formatCount } from '@/domain/text';
 import { usePhotoState } from '@/hooks/usePhotoState';
 import { useServices } from '@/hooks/useServices';
 
-import { RejectedPhotoCard } from './RejectedPhotoCard';
+import { UnsentPhotoCard } from './UnsentPhotoCard';
 
 /** The photos that need the user, gathered at the top because their tiles may be far down. */
 export function UploadProblems() {
-  const { retryPhoto } = useServices().photos;
+  const { retryPhoto, discardPhoto } = useServices().photos;
   const localPhotos = [...usePhotoState((state) => state.localPhotos).values()];
   const failedPhotos = localPhotos.filter(({ status }) => status === 'failed');
   const rejectedPhotos = localPhotos.filter(({ status }) => status === 'rejected');
@@ -26,8 +26,14 @@ export function UploadProblems() {
           action={{ label: failedPhotos.length > 1 ? 'Retry all' : 'Retry now', onPress: retryAll }}
         />
       )}
-      {rejectedPhotos.map((photo) => (
-        <RejectedPhotoCard key={photo.id} photo={photo} />
+      {rejectedPhotos.map(({ id, fileName, message }) => (
+        <UnsentPhotoCard
+          key={id}
+          fileName={fileName}
+          message={message}
+          onRetry={() => retryPhoto(id)}
+          onDelete={() => discardPhoto(id)}
+        />
       ))}
     </>
   );

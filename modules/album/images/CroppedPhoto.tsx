@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -34,11 +35,13 @@ export function CroppedPhoto({ photo, variant, style }: CroppedPhotoProps) {
   const status = usePhotoStatus(photo);
   const backgroundColor = useTheme().tones[STATUS_TONES[status]].fill;
   const isSmall = variant === 'small';
+  // Starting a screenful of image requests would delay the screen's first paint.
+  const isImageMounted = useDeferredValue(true, false);
 
   return (
     <View style={[styles.frame, style]}>
       <Icon name={status === 'remote' ? 'download-cloud' : 'image'} tone="muted" />
-      <PhotoImage photo={photo} isFullSize={variant === 'large'} />
+      {isImageMounted && <PhotoImage photo={photo} isFullSize={variant === 'large'} />}
       {status !== 'uploaded' && !(isSmall && status === 'remote') && (
         <View style={[isSmall ? styles.strip : styles.pill, { backgroundColor }]}>
           <Text

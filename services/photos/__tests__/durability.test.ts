@@ -203,3 +203,19 @@ test('a photo from a former family is not added to the next one', async () => {
   expect(app.listLocalPhotos()).toEqual([]);
   expect(app.getData().photos).toEqual([]);
 });
+
+test('leaving a family clears its cached pictures', async () => {
+  const app = await launchPhotoApp();
+  await unwrapValue(app.session.deleteFamily());
+  expect(app.platform.files.clearCaches).toHaveBeenCalled();
+});
+
+test('a user without a family can discard a photo from their former one', async () => {
+  const device = await launchWithFailedPhoto();
+  await unwrapValue(device.session.deleteFamily());
+  const { photos } = await device.launchApp();
+
+  await photos.discardDetachedFile(photos.store.getState().detachedFileNames[0]!);
+
+  expect([...device.fileSizes.keys(), ...listKeys(device.entries, '/uploads/')]).toEqual([]);
+});

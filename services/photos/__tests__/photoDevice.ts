@@ -43,7 +43,7 @@ function createMemoryFileStore(fileSizes: Map<string, number>, onStep?: StepHook
     downloadFile: jest.fn(async () => 'file:///download.jpg'),
     readBase64: async () => '',
     cachePhoto: jest.fn(),
-    clearCaches: jest.fn(),
+    clearCaches: jest.fn(async () => {}),
   } satisfies FileStore;
 }
 

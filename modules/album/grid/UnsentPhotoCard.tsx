@@ -9,14 +9,18 @@ import { useRequest } from '@/components/useRequest';
 import { RADII } from '@/constants/radii';
 import { SPACE } from '@/constants/spacing';
 import { useServices } from '@/hooks/useServices';
-import type { LocalPhoto } from '@/services/photos/photoStore';
 
 import { LocalImage } from '../images/LocalImage';
 
-type RejectedPhotoCardProps = { photo: LocalPhoto };
+type UnsentPhotoCardProps = {
+  fileName: string;
+  message: string;
+  onDelete: () => void;
+  onRetry?: () => void;
+};
 
-/** A file whose record was rejected. It may be the only copy, so the user decides its fate. */
-export function RejectedPhotoCard({ photo }: RejectedPhotoCardProps) {
+/** A file that cannot be uploaded. It may be the only copy, so only the user deletes it. */
+export function UnsentPhotoCard({ fileName, message, onDelete, onRetry }: UnsentPhotoCardProps) {
   const { photos } = useServices();
   const confirm = useConfirm();
   const { runRequest } = useRequest();
@@ -28,34 +32,29 @@ export function RejectedPhotoCard({ photo }: RejectedPhotoCardProps) {
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed) await photos.discardPhoto(photo.id);
+    if (isConfirmed) onDelete();
   }
 
   return (
     <Card edgeTone="cranberry" style={styles.card}>
       <View style={styles.summary}>
         <View style={styles.thumbnail}>
-          <LocalImage fileName={photo.fileName} contentFit="cover" />
+          <LocalImage fileName={fileName} contentFit="cover" />
         </View>
         <View style={styles.texts}>
           <Text variant="bodyStrong">Only on this phone</Text>
           <Text variant="small" tone="muted">
-            {photo.message}
+            {message}
           </Text>
         </View>
       </View>
       <ButtonRow>
-        <Button
-          label="Retry"
-          variant="tinted"
-          isCompact
-          onPress={() => void photos.retryPhoto(photo.id)}
-        />
+        {onRetry && <Button label="Retry" variant="tinted" isCompact onPress={onRetry} />}
         <Button
           label="Share"
           variant="secondary"
           isCompact
-          onPress={() => void runRequest(() => photos.shareRejectedPhoto(photo))}
+          onPress={() => void runRequest(() => photos.shareUnsentFile(fileName))}
         />
         <Button label="Delete" variant="danger" isCompact onPress={() => void deletePhoto()} />
       </ButtonRow>

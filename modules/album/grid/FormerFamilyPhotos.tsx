@@ -1,0 +1,19 @@
+import { usePhotoState } from '@/hooks/usePhotoState';
+import { useServices } from '@/hooks/useServices';
+
+import { UnsentPhotoCard } from './UnsentPhotoCard';
+
+/** For a user without a family: the photos that were still queued when their membership ended. */
+export function FormerFamilyPhotos() {
+  const { discardDetachedFile } = useServices().photos;
+  const fileNames = usePhotoState((state) => state.detachedFileNames);
+
+  return fileNames.map((fileName) => (
+    <UnsentPhotoCard
+      key={fileName}
+      fileName={fileName}
+      message="This never reached your last family’s album. Share it now to keep a copy."
+      onDelete={() => discardDetachedFile(fileName)}
+    />
+  ));
+}
