@@ -11,7 +11,6 @@ import {
   IdeaInstructions,
   IdeaOverview,
 } from '@/modules/ideas';
-import { drawMascot } from '@/printables/mascot';
 
 export function IdeaDetailScreen({ route, navigation }: ScreenProps<'IdeaDetail'>) {
   const { ideaId } = route.params;
@@ -21,7 +20,7 @@ export function IdeaDetailScreen({ route, navigation }: ScreenProps<'IdeaDetail'
     return (
       <DetailScreen title="Idea">
         <EmptyPanel
-          drawing={drawMascot('puzzled')}
+          scene="puzzled"
           title="This idea was deleted"
           message="Days that already use it keep their plans."
           action={{ label: 'Back to Ideas', onPress: navigation.goBack }}

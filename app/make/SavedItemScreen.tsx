@@ -3,7 +3,6 @@ import { EmptyPanel } from '@/components/ui/EmptyPanel';
 import type { ScreenProps } from '@/constants/routes';
 import { useFamilyData } from '@/hooks/useFamilyData';
 import { isCraft, SavedColoringPage, SavedCraft } from '@/modules/make';
-import { drawMascot } from '@/printables/mascot';
 
 export function SavedItemScreen({ navigation, route }: ScreenProps<'SavedItem'>) {
   const { kind, id } = route.params;
@@ -13,7 +12,7 @@ export function SavedItemScreen({ navigation, route }: ScreenProps<'SavedItem'>)
   return (
     <DetailScreen title="Saved">
       <EmptyPanel
-        drawing={drawMascot('puzzled')}
+        scene="puzzled"
         title="This one was deleted"
         message="Someone in your family removed it from Saved."
         action={{ label: 'Go back', onPress: () => navigation.goBack() }}

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import type { ButtonAction } from '@/components/ui/Button';
 import { EmptyPanel } from '@/components/ui/EmptyPanel';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
-import { drawMascot } from '@/printables/mascot';
 
 type ErrorScreenProps = {
   title: string;
@@ -17,7 +16,7 @@ export function ErrorScreen({ children, ...panelProps }: ErrorScreenProps) {
   return (
     <ScreenFrame>
       <View style={styles.content}>
-        <EmptyPanel drawing={drawMascot('puzzled')} {...panelProps} />
+        <EmptyPanel scene="puzzled" {...panelProps} />
       </View>
       {children}
     </ScreenFrame>

@@ -3,14 +3,14 @@ import { View } from 'react-native';
 import { RADII } from '@/constants/radii';
 import { SPACE } from '@/constants/spacing';
 import { createThemedStyles } from '@/hooks/useTheme';
+import { drawMascot, type MascotScene } from '@/printables/mascot';
 
 import { Button, type ButtonAction } from './Button';
 import { Drawing } from './Drawing';
 import { Text } from './Text';
 
 type EmptyPanelProps = {
-  /** SVG markup. */
-  drawing: string;
+  scene: MascotScene;
   title: string;
   message: string;
   action?: ButtonAction;
@@ -19,11 +19,11 @@ type EmptyPanelProps = {
 
 const DRAWING_HEIGHT = 132;
 
-export function EmptyPanel({ drawing, title, message, action, secondaryAction }: EmptyPanelProps) {
+export function EmptyPanel({ scene, title, message, action, secondaryAction }: EmptyPanelProps) {
   const styles = useStyles();
   return (
     <View style={styles.panel}>
-      <Drawing svg={drawing} width="100%" height={DRAWING_HEIGHT} />
+      <Drawing svg={drawMascot(scene)} width="100%" height={DRAWING_HEIGHT} />
       <View style={styles.texts}>
         <Text variant="subheading" headingLevel={2} isCentered>
           {title}

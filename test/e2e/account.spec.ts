@@ -1,14 +1,18 @@
-import { callApi, createAccount, createParent, expect, openApp, test } from './support';
 import {
-  addChild,
   answerSheet,
   auditScreen,
+  callApi,
+  createAccount,
+  createParent,
+  expect,
   fillFields,
   getButton,
   getField,
   getHeading,
-  signIn,
-} from './support/accountSteps';
+  openApp,
+  test,
+} from './support';
+import { addChild, signIn } from './support/account';
 
 test('a new parent gets from Welcome to a planned season, which another device then shows', async ({
   page,

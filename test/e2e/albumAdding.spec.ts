@@ -1,22 +1,14 @@
 import type { Page } from '@playwright/test';
 
 import {
-  addPhotos,
-  chooseFiles,
-  createSampleFile,
-  expectPictureLoaded,
-  getTiles,
-  NIGHT_TIME,
-  OFF_SEASON_TIME,
-  openAlbum,
-} from './album/support';
-import {
+  auditScreen,
   callApi,
   createCoParent,
   createParent,
   createPlan,
   expect,
   fetchRecords,
+  getButton,
   openApp,
   resumeApp,
   saveScreenshots,
@@ -25,7 +17,16 @@ import {
   test,
   type Parent,
 } from './support';
-import { auditScreen, getButton } from './support/accountSteps';
+import {
+  addPhotos,
+  chooseFiles,
+  createSampleFile,
+  expectPictureLoaded,
+  getTiles,
+  NIGHT_TIME,
+  OFF_SEASON_TIME,
+  openAlbum,
+} from './support/album';
 
 async function createParentWithPlan(): Promise<Parent> {
   const parent = await createParent();

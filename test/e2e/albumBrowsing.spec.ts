@@ -3,20 +3,15 @@ import type { Page } from '@playwright/test';
 import { listSeasonDates } from '@/domain/season';
 
 import {
-  createPhotoRecord,
-  createPhotos,
-  expectPictureLoaded,
-  getTiles,
-  openAlbum,
-  uploadSample,
-} from './album/support';
-import {
+  answerSheet,
+  auditScreen,
   createChild,
   createCoParent,
   createParent,
   createPlan,
   expect,
   fetchRecords,
+  getButton,
   resumeApp,
   saveScreenshots,
   sendOperation,
@@ -24,7 +19,14 @@ import {
   takeSharedItem,
   test,
 } from './support';
-import { answerSheet, auditScreen, getButton } from './support/accountSteps';
+import {
+  createPhotoRecord,
+  createPhotos,
+  expectPictureLoaded,
+  getTiles,
+  openAlbum,
+  uploadSample,
+} from './support/album';
 
 const FIRST_NOTE = 'Mia spotted him before the lights were even on.';
 

@@ -5,17 +5,18 @@ import { compareByCreation } from '@/domain/familyData';
 import type { Photo } from '@/domain/records';
 import { createApiClient } from '@/test/support/apiClient';
 
-import { addPhotos, getTiles, OFF_SEASON_TIME, openAlbum, type ImageFile } from './album/support';
 import {
+  auditScreen,
   createParent,
   expect,
   fetchRecords,
+  getButton,
   saveScreenshots,
   takeSharedItem,
   test,
   type Parent,
 } from './support';
-import { auditScreen, getButton } from './support/accountSteps';
+import { addPhotos, getTiles, OFF_SEASON_TIME, openAlbum, type ImageFile } from './support/album';
 
 const EXIF_ROTATE_90_CLOCKWISE = 6;
 // The browser build of expo-image-manipulator resamples in JavaScript.

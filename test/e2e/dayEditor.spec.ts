@@ -1,11 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import {
+  auditScreen,
   createCoParent,
   createParent,
   createPlan,
   expect,
-  expectNoAxeViolations,
+  getButton,
+  getField,
   openApp,
   resumeApp,
   saveScreenshots,
@@ -13,7 +15,6 @@ import {
   takeSharedItem,
   test,
 } from './support';
-import { getButton, getField } from './support/accountSteps';
 import { expectDay, fetchPlan, getDayCard } from './support/planner';
 
 const PLAN = {
@@ -49,8 +50,7 @@ async function pickIdea(page: Page, title: string): Promise<void> {
 
 test('acceptance 10: Share sends the date, spot, props and elf note as text', async ({ page }) => {
   await openEditor(page);
-  await expectNoAxeViolations(page);
-  await saveScreenshots(page, 'editor-planned');
+  await auditScreen(page, 'editor-planned');
 
   await getButton(page, 'Share').click();
 

@@ -1,4 +1,6 @@
 import {
+  answerSheet,
+  auditScreen,
   callApi,
   createAccount,
   createChild,
@@ -6,23 +8,17 @@ import {
   createParent,
   expect,
   fetchRecords,
+  fillFields,
+  getButton,
+  getField,
+  getHeading,
   openApp,
   resumeApp,
   sendOperation,
   takeSharedItem,
   test,
 } from './support';
-import {
-  addChild,
-  answerSheet,
-  auditScreen,
-  fillFields,
-  getButton,
-  getField,
-  getHeading,
-  openChildren,
-  openSettings,
-} from './support/accountSteps';
+import { addChild, openChildren, openSettings } from './support/account';
 
 test('acceptance 11: a wrong invite code shows "Code not found" and joins no family', async ({
   page,

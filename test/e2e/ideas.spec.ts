@@ -1,18 +1,18 @@
 import {
+  auditScreen,
   createChild,
   createCoParent,
   createParent,
   createPlan,
   expect,
-  expectNoAxeViolations,
   fetchRecords,
+  getButton,
   openApp,
   resumeApp,
   saveScreenshots,
   test,
 } from './support';
 
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 const getIdeaRow = (page, title) =>
   page.getByRole('button', { name: new RegExp(`${title} \\d+ min`) });
 
@@ -40,8 +40,7 @@ test('an empty search result leads back to all ideas', async ({ page }) => {
 
   await getButton(page, 'Show all ideas').click();
   await expect(page.getByRole('heading', { name: /^\d{3} ideas$/ })).toBeVisible();
-  await expectNoAxeViolations(page);
-  await saveScreenshots(page, 'ideas');
+  await auditScreen(page, 'ideas');
 });
 
 test('filters narrow the list', async ({ page }) => {
@@ -49,8 +48,7 @@ test('filters narrow the list', async ({ page }) => {
   await getButton(page, 'Filters').click();
   await page.getByRole('radio', { name: 'Mess-free' }).click();
   await page.getByRole('radio', { name: '2 min' }).click();
-  await expectNoAxeViolations(page);
-  await saveScreenshots(page, 'ideas-filters');
+  await auditScreen(page, 'ideas-filters');
   await page.getByRole('button', { name: /^Show \d+ ideas$/ }).click();
 
   await expect(page.getByRole('button', { name: /^Mess-free .* [12] min/i }).first()).toBeVisible();
@@ -62,8 +60,7 @@ test('a favorite is listed under Favorites', async ({ page }) => {
   await createChild(parent, { name: 'Mia', birthYear: 2021 });
   await openZipline(page, parent);
   await getButton(page, 'Favorite').click();
-  await expectNoAxeViolations(page);
-  await saveScreenshots(page, 'idea-detail');
+  await auditScreen(page, 'idea-detail');
 
   await getButton(page, 'Back').click();
   await getButton(page, 'Clear all').click();
@@ -86,8 +83,7 @@ test('"Add to day…" asks before it replaces a plan', async ({ page }) => {
   await openZipline(page, parent);
   await getButton(page, 'Add to day…').click();
   await expect(getButton(page, 'Tuesday, December 1, Free')).toBeVisible();
-  await expectNoAxeViolations(page);
-  await saveScreenshots(page, 'idea-day-picker');
+  await auditScreen(page, 'idea-day-picker');
 
   await getButton(page, 'Wednesday, December 2, In the sock drawer').click();
   await getButton(page, 'Replace').click();
@@ -107,8 +103,7 @@ test('an own idea reaches the co-parent, who can edit and delete it', async ({
   await getButton(page, 'New idea').click();
   await getButton(page, 'Save idea').click();
   await expect(page.getByRole('alert').filter({ hasText: 'Enter a title.' })).toBeVisible();
-  await expectNoAxeViolations(page);
-  await saveScreenshots(page, 'idea-editor');
+  await auditScreen(page, 'idea-editor');
   await page.getByRole('textbox', { name: 'Title' }).fill('Tuba solo');
   await getButton(page, 'Save idea').click();
 

@@ -1,7 +1,15 @@
-import { createPhotoRecord, createPhotos, openAlbum, uploadSample } from './album/support';
-import { clickButtons, getPreview } from './season/support';
-import { createParent, createPlan, expect, takePrintedDocument, test } from './support';
-import { auditScreen, getButton } from './support/accountSteps';
+import {
+  auditScreen,
+  clickButtons,
+  createParent,
+  createPlan,
+  expect,
+  getButton,
+  getPreview,
+  takePrintedDocument,
+  test,
+} from './support';
+import { createPhotoRecord, createPhotos, openAlbum, uploadSample } from './support/album';
 
 const FULL_SIZE_PHOTO_URL = /\/media\/[\w-]+$/;
 

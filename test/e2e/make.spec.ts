@@ -7,29 +7,22 @@ import { generateCraft } from '@/printables/crafts';
 import { createPdfFileName } from '@/services/device/pdfFileName';
 
 import {
+  auditScreen,
   createChild,
   createCoParent,
   createParent,
   expect,
-  expectNoAxeViolations,
   fetchRecords,
+  getButton,
+  getRadio,
   openApp,
-  type Parent,
   resumeApp,
-  saveScreenshots,
   sendOperation,
   takePrintedDocument,
   takeSharedItem,
   test,
+  type Parent,
 } from './support';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-function getRadio(page: Page, name: string) {
-  return page.getByRole('radio', { name, exact: true });
-}
 
 function getColoringImage(page: Page) {
   return page.getByRole('img', { name: /coloring page/ });
@@ -42,11 +35,6 @@ function getCraftTitle(page: Page) {
 async function openMakeTab(page: Page, user: Parent): Promise<void> {
   await openApp(page, { user });
   await page.getByRole('tab', { name: 'Make' }).click();
-}
-
-async function inspectScreen(page: Page, name: string): Promise<void> {
-  await saveScreenshots(page, `make-${name}`);
-  await expectNoAxeViolations(page);
 }
 
 /** The SVG is not that of the stored seed, as after a change to the generator. */
@@ -85,12 +73,12 @@ test('acceptance 7: a toddler’s craft cannot be hard and has no scissors step'
   await getRadio(page, 'Leo').click();
   await expect(getRadio(page, 'Hard')).toBeDisabled();
   await expect(getRadio(page, 'Medium')).toBeChecked();
-  await inspectScreen(page, 'crafts');
+  await auditScreen(page, 'make-crafts');
 
   await getButton(page, 'Generate').click();
   await expect(page.getByRole('list', { name: 'Steps' })).not.toContainText(/scissors|\bcut|snip/i);
   await expect(page.getByRole('list', { name: 'Materials' })).not.toContainText(/scissors/i);
-  await inspectScreen(page, 'craft');
+  await auditScreen(page, 'make-craft');
 });
 
 test('acceptance 8: a saved detailed tree page reopens as the same 14 parts', async ({ page }) => {
@@ -98,10 +86,10 @@ test('acceptance 8: a saved detailed tree page reopens as the same 14 parts', as
   await page.getByRole('tab', { name: 'Coloring' }).click();
   await getRadio(page, 'Tree').click();
   await getRadio(page, 'Detailed').click();
-  await inspectScreen(page, 'coloring');
+  await auditScreen(page, 'make-coloring');
   await getButton(page, 'Generate').click();
   const expectedMarkup = await getColoringImage(page).innerHTML();
-  await inspectScreen(page, 'coloring-page');
+  await auditScreen(page, 'make-coloring-page');
   await getButton(page, 'Save').click();
   await expect(getButton(page, 'Saved')).toBeDisabled();
 
@@ -111,7 +99,7 @@ test('acceptance 8: a saved detailed tree page reopens as the same 14 parts', as
   await getButton(page, /^Tree coloring page, Detailed/).click();
 
   expect(await getColoringImage(page).innerHTML()).toBe(expectedMarkup);
-  await inspectScreen(page, 'saved-page');
+  await auditScreen(page, 'make-saved-page');
   await getButton(page, 'Print').click();
   expect((await takePrintedDocument(page)).html.match(/data-part/g)).toHaveLength(14);
 });
@@ -122,7 +110,7 @@ test('a craft follows an age band and interests entered by hand', async ({ page 
   await getRadio(page, '9–12').click();
   await page.getByRole('checkbox', { name: 'Dinosaurs' }).click();
   await getRadio(page, 'Hard').click();
-  await inspectScreen(page, 'crafts-by-hand');
+  await auditScreen(page, 'make-crafts-by-hand');
   await getButton(page, 'Generate').click();
   await getButton(page, 'Save').dblclick();
 
@@ -187,14 +175,14 @@ test('a drawing that has not arrived says so, and then appears by itself', async
   await openMakeTab(page, parent);
   await getButton(page, 'Saved items').click();
   await expect(getButton(page, /^Sleigh/)).toContainText('Not downloaded yet');
-  await inspectScreen(page, 'list-unavailable');
+  await auditScreen(page, 'make-list-unavailable');
   await getButton(page, /Ages 6–8/).click();
   await expect(page.getByText('hasn’t arrived yet')).toBeVisible();
-  await inspectScreen(page, 'craft-unavailable');
+  await auditScreen(page, 'make-craft-unavailable');
   await getButton(page, 'Back').click();
   await getButton(page, /^Sleigh/).click();
   await expect(page.getByText('hasn’t arrived yet')).toBeVisible();
-  await inspectScreen(page, 'page-unavailable');
+  await auditScreen(page, 'make-page-unavailable');
 
   await page.unrouteAll();
 
@@ -216,15 +204,15 @@ test('deleting a saved item asks first', async ({ page }) => {
   const { title } = await createSavedCraft(parent);
   await openMakeTab(page, parent);
   await getButton(page, 'Saved items').click();
-  await inspectScreen(page, 'list');
+  await auditScreen(page, 'make-list');
 
   await getButton(page, `Delete ${title}`).click();
-  await inspectScreen(page, 'delete');
+  await auditScreen(page, 'make-delete');
   await getButton(page, 'Delete').click();
 
   await expect(page.getByText('Nothing saved yet')).toBeVisible();
   await expect.poll(async () => (await fetchRecords(parent)).crafts).toEqual([]);
-  await inspectScreen(page, 'list-empty');
+  await auditScreen(page, 'make-list-empty');
 });
 
 test('an open item that the co-parent deletes says so', async ({ page }) => {
@@ -237,5 +225,5 @@ test('an open item that the co-parent deletes says so', async ({ page }) => {
   await resumeApp(page);
 
   await expect(page.getByText('This one was deleted')).toBeVisible();
-  await inspectScreen(page, 'deleted');
+  await auditScreen(page, 'make-deleted');
 });

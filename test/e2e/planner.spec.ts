@@ -4,15 +4,14 @@ import { BUILT_IN_IDEAS } from '@/content/ideas';
 import { findById } from '@/domain/familyData';
 
 import {
+  auditScreen,
   createAccount,
   createChild,
   createParent,
   createPlan,
   expect,
-  expectNoAxeViolations,
   fetchRecords,
   openApp,
-  saveScreenshots,
   test,
   type Parent,
 } from './support';
@@ -58,8 +57,7 @@ test('acceptance 2: Suggest plans a fitting idea that no other day uses', async 
   const ideas = plans.map((plan) => findById(BUILT_IN_IDEAS, plan.ideaId)!);
   expect(ideas.filter((idea) => idea.minAge > 4)).toEqual([]);
   expect(new Set(ideas).size).toBe(24);
-  await expectNoAxeViolations(page);
-  await saveScreenshots(page, 'planner-filled');
+  await auditScreen(page, 'planner-filled');
 });
 
 test('Undo restores the idea that Another replaced', async ({ page }) => {
@@ -90,8 +88,7 @@ test('"From tonight" leaves the past days empty', async ({ page }) => {
 
   await page.getByRole('button', { name: 'Suggest for all' }).click();
   await expect(page.getByRole('button', { name: 'All days' })).toBeVisible();
-  await expectNoAxeViolations(page);
-  await saveScreenshots(page, 'planner-fill-range');
+  await auditScreen(page, 'planner-fill-range');
   await page.getByRole('button', { name: 'From tonight' }).click();
 
   const plans = await waitForPlans(parent, 14);
@@ -106,8 +103,7 @@ test('the last day offers the goodbye scenes', async ({ page }) => {
     .getByRole('button', { name: 'Goodbye scenes' })
     .click();
   await expect(page.getByRole('dialog', { name: 'Goodbye scenes' })).toBeVisible();
-  await expectNoAxeViolations(page);
-  await saveScreenshots(page, 'planner-goodbye-scenes');
+  await auditScreen(page, 'planner-goodbye-scenes');
   await page.getByRole('button', { name: 'A heart to keep' }).click();
 
   await expectDay(page, 'Dec 3', 'A heart to keep, Planned');
@@ -121,8 +117,7 @@ test('a missed day moves to a free one with "Move to…"', async ({ page }) => {
   await page.getByRole('button', { name: 'Move to…' }).click();
   const picker = page.getByRole('dialog', { name: 'Move to…' });
   await expect(picker).toBeVisible();
-  await expectNoAxeViolations(page);
-  await saveScreenshots(page, 'planner-move');
+  await auditScreen(page, 'planner-move');
   await picker.getByRole('button', { name: /Dec(ember)? 5\b/ }).click();
 
   await expectDay(page, 'Dec 2', 'Empty');

@@ -1,20 +1,18 @@
 import {
+  answerSheet,
+  auditScreen,
   createParent,
   createPlan,
   expect,
+  getButton,
+  getField,
   listScheduledNotifications,
   openApp,
   setClock,
   setPermission,
   test,
 } from './support';
-import {
-  answerSheet,
-  auditScreen,
-  getButton,
-  getField,
-  openSettings,
-} from './support/accountSteps';
+import { openSettings } from './support/account';
 
 test('a reminder keeps the secret, and a tap on it opens its day', async ({ page }) => {
   const parent = await createParent();

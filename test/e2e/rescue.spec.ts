@@ -1,7 +1,14 @@
-import { clickButtons, clickUndo, fetchPlanSummaries } from './season/support';
-import { createParent, createPlan, expect, openApp, test } from './support';
-import { auditScreen } from './support/accountSteps';
-import { fetchPlan } from './support/planner';
+import {
+  auditScreen,
+  clickButtons,
+  clickUndo,
+  createParent,
+  createPlan,
+  expect,
+  openApp,
+  test,
+} from './support';
+import { fetchPlan, fetchPlanSummaries } from './support/planner';
 
 const BREAKFAST_TIME = '2026-12-06T07:15';
 

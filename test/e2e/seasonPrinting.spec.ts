@@ -1,17 +1,18 @@
-import { clickButtons, getPreview } from './season/support';
 import {
+  auditScreen,
+  clickButtons,
   createChild,
   createCoParent,
   createParent,
   createPlan,
   expect,
+  getPreview,
   openApp,
   sendOperation,
   takePrintedDocument,
   takeSharedItem,
   test,
 } from './support';
-import { auditScreen } from './support/accountSteps';
 import { getDayCard } from './support/planner';
 
 test('the season plan shows whose night it is, and is shared as a PDF', async ({ page }) => {

@@ -1,21 +1,19 @@
 import {
+  answerSheet,
+  auditScreen,
   createCoParent,
   createParent,
   createPlan,
   expect,
   fetchRecords,
+  fillFields,
+  getButton,
+  getHeading,
   openApp,
   sendOperation,
   test,
 } from './support';
-import {
-  answerSheet,
-  auditScreen,
-  fillFields,
-  getButton,
-  getHeading,
-  openSettings,
-} from './support/accountSteps';
+import { openSettings } from './support/account';
 
 test('shortening the season says how many plans it hides, and deletes none', async ({ page }) => {
   const parent = await createParent();

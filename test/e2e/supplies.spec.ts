@@ -1,5 +1,6 @@
-import { clickButtons } from './season/support';
 import {
+  auditScreen,
+  clickButtons,
   createParent,
   createPlan,
   expect,
@@ -8,7 +9,6 @@ import {
   takeSharedItem,
   test,
 } from './support';
-import { auditScreen } from './support/accountSteps';
 
 const PLANS = [
   ['2026-12-02', 'Sock nap', ['Ruler']],

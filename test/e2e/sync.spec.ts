@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { renderSamplePhoto } from '@/dev/server/samplePhotos';
-
 import {
+  answerSheet,
+  auditScreen,
   callApi,
   createChild,
   createCoParent,
@@ -10,6 +10,9 @@ import {
   createPlan,
   expect,
   fetchRecords,
+  fillFields,
+  getButton,
+  getHeading,
   listScheduledNotifications,
   listShownNotifications,
   openApp,
@@ -18,17 +21,8 @@ import {
   test,
   type Parent,
 } from './support';
-import {
-  addChild,
-  answerSheet,
-  auditScreen,
-  fillFields,
-  getButton,
-  getHeading,
-  openChildren,
-  openSettings,
-  signIn,
-} from './support/accountSteps';
+import { addChild, openChildren, openSettings, signIn } from './support/account';
+import { addPhotos, createSampleFile } from './support/album';
 
 /** Leaves `page` offline on Settings, with the new child Mia in its outbox. */
 async function queueOfflineEdit(page: Page, parent: Parent): Promise<void> {
@@ -37,16 +31,6 @@ async function queueOfflineEdit(page: Page, parent: Parent): Promise<void> {
   await addChild(page, 'Mia', '2022');
   await getButton(page, 'Back').click();
   await expect(getHeading(page, 'Settings')).toBeVisible();
-}
-
-async function addLibraryPhoto(page: Page): Promise<void> {
-  const buffer = Buffer.from(await (await renderSamplePhoto(0)).arrayBuffer());
-  await getButton(page, 'Add photo').click();
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    getButton(page, 'Library').click(),
-  ]);
-  await chooser.setFiles({ name: 'elf.jpg', mimeType: 'image/jpeg', buffer });
 }
 
 async function restoreConnection(page: Page): Promise<void> {
@@ -165,7 +149,7 @@ test('signing out warns of unsent changes and photos, then clears the data and t
   await expect.poll(() => listScheduledNotifications(page)).toHaveLength(24);
   await page.context().setOffline(true);
   await getButton(page, 'Suggest for all').click();
-  await addLibraryPhoto(page);
+  await addPhotos(page, 'Library', [await createSampleFile()]);
   await expect(getButton(page, 'Offline, 1 change and 1 photo waiting')).toBeVisible();
 
   await getButton(page, 'Settings').click();

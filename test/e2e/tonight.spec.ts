@@ -9,10 +9,10 @@ import { createContentFromIdea } from '@/domain/plans';
 import { isEffortless } from '@/domain/suggestions';
 
 import {
+  auditScreen,
   createParent,
   createPlan,
   expect,
-  expectNoAxeViolations,
   openApp,
   resumeApp,
   saveScreenshots,
@@ -49,8 +49,7 @@ test('the Tonight card shows the coming morning’s spot, steps, props and note'
   await expect(card.getByRole('listitem')).toContainText(ZIPLINE.steps);
   await expect(card.getByRole('checkbox')).toContainText(ZIPLINE.props);
   await expect(card).toContainText('Mia');
-  await expectNoAxeViolations(page);
-  await saveScreenshots(page, 'tonight-planned');
+  await auditScreen(page, 'tonight-planned');
 });
 
 test('a prop ticked on the Tonight card is saved', async ({ page }) => {
@@ -129,6 +128,5 @@ test('out of season, the Planner counts down to the first night and shows its ye
   const card = page.getByRole('region', { name: 'Countdown' });
   await expect(card).toContainText('20 days to go');
   await expect(card).toContainText('Dec 1, 2026');
-  await expectNoAxeViolations(page);
-  await saveScreenshots(page, 'planner-countdown');
+  await auditScreen(page, 'planner-countdown');
 });

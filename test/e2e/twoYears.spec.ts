@@ -1,12 +1,13 @@
 import { buildColoringPageCreation, buildIdeaCreation } from '@/test/support/apiFixtures';
 
-import { addPhotos, createSampleFile, expectPictureLoaded, getTiles } from './album/support';
-import { clickButtons, getPreview } from './season/support';
 import {
+  auditScreen,
+  clickButtons,
   createChild,
   createParent,
   expect,
   fetchRecords,
+  getPreview,
   openApp,
   resumeApp,
   sendOperation,
@@ -14,7 +15,7 @@ import {
   takePrintedDocument,
   test,
 } from './support';
-import { auditScreen } from './support/accountSteps';
+import { addPhotos, createSampleFile, expectPictureLoaded, getTiles } from './support/album';
 import { expectDay, fetchPlan } from './support/planner';
 
 const STORAGE_SPOT = 'Blue suitcase in the attic';

@@ -28,7 +28,7 @@ export function createMemoryBackend() {
   const accounts = createMemoryAccounts();
   const memberships = createMemoryMemberships(accounts);
 
-  async function respond<Value>(handle: () => Value): Promise<Result<Value>> {
+  async function handleRequest<Value>(handle: () => Value): Promise<Result<Value>> {
     if (switches.delayMs > 0) await delay(switches.delayMs);
     if (switches.isOffline) return toFailure({ kind: 'offline', message: 'No connection.' });
     try {
@@ -41,7 +41,7 @@ export function createMemoryBackend() {
 
   function authorize(token: string): AuthorizedBackend {
     const respondToUser = <Value>(handle: (user: User) => Value) =>
-      respond(() => handle(accounts.authenticate(token)));
+      handleRequest(() => handle(accounts.authenticate(token)));
 
     function requireWritableFamily(user: User, familyId: string) {
       const family = memberships.requireFamily(user, familyId);
@@ -100,10 +100,10 @@ export function createMemoryBackend() {
   }
 
   const backend: Backend = {
-    signUp: (input) => respond(() => accounts.signUp(input)),
-    logIn: (input) => respond(() => accounts.logIn(input)),
-    requestPasswordReset: (input) => respond(() => accounts.requestPasswordReset(input)),
-    resetPassword: (input) => respond(() => accounts.resetPassword(input)),
+    signUp: (input) => handleRequest(() => accounts.signUp(input)),
+    logIn: (input) => handleRequest(() => accounts.logIn(input)),
+    requestPasswordReset: (input) => handleRequest(() => accounts.requestPasswordReset(input)),
+    resetPassword: (input) => handleRequest(() => accounts.resetPassword(input)),
     authorize,
   };
   return { ...backend, switches, getResetCode: accounts.getResetCode };

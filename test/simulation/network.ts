@@ -19,23 +19,23 @@ export function createNetwork(random: Random) {
   const deliveries: (() => unknown)[] = [];
   let isReliable = false;
 
-  function transmit<Value>(execute: () => Promise<Result<Value>>): Promise<Result<Value>> {
-    return new Promise((respond) => {
+  function sendRequest<Value>(execute: () => Promise<Result<Value>>): Promise<Result<Value>> {
+    return new Promise((resolve) => {
       deliveries.push(async () => {
         const isFaulty = !isReliable && random.pickInteger(1, 100) <= FAULT_PERCENTAGE;
         const fault = isFaulty ? random.pickItem(FAULTS) : null;
         if (fault === 'lateRequest' || fault === 'repeatedRequest') deliveries.push(execute);
-        if (fault === 'lostRequest' || fault === 'lateRequest') return respond(TIMEOUT);
+        if (fault === 'lostRequest' || fault === 'lateRequest') return resolve(TIMEOUT);
 
         const response = await execute();
-        if (fault === 'lateResponse') deliveries.push(() => respond(response));
-        else respond(fault === 'lostResponse' ? TIMEOUT : response);
+        if (fault === 'lateResponse') deliveries.push(() => resolve(response));
+        else resolve(fault === 'lostResponse' ? TIMEOUT : response);
       });
     });
   }
 
   return {
-    transmit,
+    sendRequest,
     hasDeliveries: () => deliveries.length > 0,
     async deliverOne() {
       if (deliveries.length === 0) return;

@@ -30,9 +30,9 @@ export function createSimulatedDevice({ backend, network, observer, random }: De
   function startProcess() {
     const state = { isKilled: false, remainingWriteCount: Infinity };
 
-    async function transmit<Value>(execute: () => Promise<Result<Value>>) {
+    async function sendRequest<Value>(execute: () => Promise<Result<Value>>) {
       if (state.isKilled) await suspendForever();
-      return network.transmit(execute);
+      return network.sendRequest(execute);
     }
 
     const connection: Backend = {
@@ -46,9 +46,9 @@ export function createSimulatedDevice({ backend, network, observer, random }: De
         const api = backend.authorize(token);
         return {
           ...api,
-          getChanges: (familyId, cursor) => transmit(() => api.getChanges(familyId, cursor)),
+          getChanges: (familyId, cursor) => sendRequest(() => api.getChanges(familyId, cursor)),
           sendOperation: (request) =>
-            transmit(() => observer.observeWrite(api, userIdsByToken.get(token)!, request)),
+            sendRequest(() => observer.observeWrite(api, userIdsByToken.get(token)!, request)),
         };
       },
     };

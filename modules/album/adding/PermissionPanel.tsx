@@ -6,7 +6,6 @@ import { EmptyPanel } from '@/components/ui/EmptyPanel';
 import { showToast } from '@/components/ui/showToast';
 import type { CalendarDate } from '@/domain/dates';
 import { useServices } from '@/hooks/useServices';
-import { drawMascot } from '@/printables/mascot';
 import type { PhotoSource } from '@/services/photos/photoImporter';
 
 import { useAddPhotos } from './useAddPhotos';
@@ -46,7 +45,7 @@ export function PermissionPanel({ source, date }: PermissionPanelProps) {
   return (
     <>
       <EmptyPanel
-        drawing={drawMascot('puzzled')}
+        scene="puzzled"
         title={title}
         message={message}
         action={{

@@ -1,21 +1,20 @@
 import { ChipRow } from '@/components/ui/ChipRow';
 import { SelectableChip } from '@/components/ui/SelectableChip';
 import { useDispatch } from '@/components/useDispatch';
-import { compareByCreation } from '@/domain/familyData';
 import type { Photo } from '@/domain/records';
-import { useFamilyData } from '@/hooks/useFamilyData';
+import { useChildren } from '@/hooks/useChildren';
 
 type ChildTagsProps = { photo: Photo };
 
 /** Each tap saves at once, so that a parent can tag while swiping through the album. */
 export function ChildTags({ photo }: ChildTagsProps) {
   const dispatch = useDispatch();
-  const children = useFamilyData((data) => data.children);
+  const children = useChildren();
   if (children.length === 0) return null;
 
   return (
     <ChipRow role="group" aria-label="Children in this photo" isScrollable>
-      {[...children].sort(compareByCreation).map(({ id: childId, name }) => {
+      {children.map(({ id: childId, name }) => {
         const isTagged = photo.childIds.includes(childId);
         const type = isTagged ? 'removeChildTag' : 'addChildTag';
         return (

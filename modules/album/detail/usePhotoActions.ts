@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useDocumentExport } from '@/components/documents';
-import { showToast } from '@/components/ui/showToast';
+import { showFailureToast } from '@/components/showFailureToast';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useDispatch } from '@/components/useDispatch';
 import { useRequest } from '@/components/useRequest';
@@ -26,7 +26,7 @@ export function usePhotoActions(photo: Photo) {
     const result = await photos.loadPrintablePhoto(photo);
     if (result.ok)
       return buildPhotoDocument({ photo: result.value, date: getAlbumDate(photo), title }, setup);
-    showToast({ message: result.failure.message, tone: 'error' });
+    showFailureToast(result.failure);
     return null;
   }
 

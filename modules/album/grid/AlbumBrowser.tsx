@@ -6,9 +6,8 @@ import { SingleChoiceChips } from '@/components/ui/SingleChoiceChips';
 import { GUTTER } from '@/constants/layout';
 import type { PhotoFilter } from '@/constants/routes/album';
 import { SPACE } from '@/constants/spacing';
-import { compareByCreation } from '@/domain/familyData';
 import type { Child } from '@/domain/records';
-import { useFamilyData } from '@/hooks/useFamilyData';
+import { useChildren } from '@/hooks/useChildren';
 
 import { AlbumList } from './AlbumList';
 import { AlbumShortcuts } from './AlbumShortcuts';
@@ -26,14 +25,16 @@ const FAVORITES_OPTION: FilterOption = {
 };
 
 function listFilterOptions(children: Child[]): FilterOption[] {
-  const childOptions = [...children]
-    .sort(compareByCreation)
-    .map(({ id, name }) => ({ value: id, label: name, filter: { childId: id } }));
+  const childOptions = children.map(({ id, name }) => ({
+    value: id,
+    label: name,
+    filter: { childId: id },
+  }));
   return [ALL_OPTION, FAVORITES_OPTION, ...childOptions];
 }
 
 export function AlbumBrowser() {
-  const options = listFilterOptions(useFamilyData((data) => data.children));
+  const options = listFilterOptions(useChildren());
   const [selectedValue, setSelectedValue] = useState(ALL_OPTION.value);
   // The selected child may have been deleted.
   const { value, label, filter } =

@@ -2,7 +2,6 @@ import { useState } from 'react';
 
 import { EmptyPanel } from '@/components/ui/EmptyPanel';
 import { useFamilyData } from '@/hooks/useFamilyData';
-import { drawMascot } from '@/printables/mascot';
 
 import { PhotoSourceSheet } from '../adding/PhotoSourceSheet';
 import { UploadProblems } from './UploadProblems';
@@ -14,7 +13,7 @@ export function EmptyAlbum() {
     <>
       <UploadProblems />
       <EmptyPanel
-        drawing={drawMascot('album')}
+        scene="album"
         title="No photos yet"
         message={`Snap each of ${elfName}’s hiding spots. They gather here day by day, ready for a keepsake book.`}
         action={{ label: 'Add photo', icon: 'camera', onPress: () => setIsSheetOpen(true) }}

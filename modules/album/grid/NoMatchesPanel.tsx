@@ -1,5 +1,4 @@
 import { EmptyPanel } from '@/components/ui/EmptyPanel';
-import { drawMascot } from '@/printables/mascot';
 
 type NoMatchesPanelProps = {
   /** Undefined for the Favorites filter. */
@@ -10,7 +9,7 @@ type NoMatchesPanelProps = {
 export function NoMatchesPanel({ childName, onShowAll }: NoMatchesPanelProps) {
   return (
     <EmptyPanel
-      drawing={drawMascot('album')}
+      scene="album"
       title={childName ? `No photos of ${childName} yet` : 'No favorites yet'}
       message={`Open a photo and tap ${childName ? 'their name' : 'the heart'} to find it here.`}
       action={{ label: 'Show all photos', variant: 'tinted', onPress: onShowAll }}

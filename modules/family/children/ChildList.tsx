@@ -9,7 +9,6 @@ import { getYear } from '@/domain/dates';
 import { MAX_COUNT } from '@/domain/limits';
 import { useChildren } from '@/hooks/useChildren';
 import { useToday } from '@/hooks/useToday';
-import { drawMascot } from '@/printables/mascot';
 
 import { ChildCard } from './ChildCard';
 
@@ -24,7 +23,7 @@ export function ChildList({ onSkip }: ChildListProps) {
   if (children.length === 0) {
     return (
       <EmptyPanel
-        drawing={drawMascot('children')}
+        scene="children"
         title="Add a child to tailor crafts"
         message="A name and a birth year are enough. Hiding spots will suit their age too."
         action={{ label: 'Add child', icon: 'plus', onPress: addChild }}

@@ -7,7 +7,6 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import type { CatalogIdea } from '@/domain/ideas';
 import { formatCount } from '@/domain/text';
-import { drawMascot } from '@/printables/mascot';
 
 import { IdeaRow } from './IdeaRow';
 import { countActiveFilters } from './ideaSearch';
@@ -24,7 +23,7 @@ type IdeaBrowserProps = {
 function NoResults({ onClear }: { onClear: () => void }) {
   return (
     <EmptyPanel
-      drawing={drawMascot('ideas')}
+      scene="ideas"
       title="No ideas match"
       message="Try fewer words or fewer filters."
       action={{ label: 'Show all ideas', onPress: onClear }}

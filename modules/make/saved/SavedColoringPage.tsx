@@ -2,7 +2,6 @@ import { EmptyPanel } from '@/components/ui/EmptyPanel';
 import { LoadingState } from '@/components/ui/LoadingState';
 import type { ColoringPage } from '@/domain/records';
 import { buildColoringDocument } from '@/printables/documents';
-import { drawMascot } from '@/printables/mascot';
 
 import { ColoringPageView } from '../coloring/ColoringPageView';
 import { SavedItemFrame, UNAVAILABLE_ARTWORK_TEXTS } from './SavedItemFrame';
@@ -20,9 +19,7 @@ export function SavedColoringPage({ item }: SavedColoringPageProps) {
       buildDocument={page && ((setup) => buildColoringDocument(page, setup))}
       isScrollable={!page}
     >
-      {isUnavailable && (
-        <EmptyPanel drawing={drawMascot('sleeping')} {...UNAVAILABLE_ARTWORK_TEXTS} />
-      )}
+      {isUnavailable && <EmptyPanel scene="sleeping" {...UNAVAILABLE_ARTWORK_TEXTS} />}
       {!page && !isUnavailable && <LoadingState label="Getting the drawing…" />}
       {page && <ColoringPageView page={page} />}
     </SavedItemFrame>

@@ -9,7 +9,6 @@ import { SingleChoiceChips } from '@/components/ui/SingleChoiceChips';
 import { useBottomInset } from '@/components/ui/useDockInset';
 import { GUTTER } from '@/constants/layout';
 import type { SavedItemKind } from '@/domain/familyData';
-import { drawMascot } from '@/printables/mascot';
 
 import { KIND_OPTIONS } from '../labels';
 import { DeleteItemButton } from './DeleteItemButton';
@@ -66,7 +65,7 @@ export function SavedItemList() {
         ListEmptyComponent={
           <View style={styles.empty}>
             <EmptyPanel
-              drawing={drawMascot('make')}
+              scene="make"
               title={EMPTY_TITLES[filter]}
               message="Tap Save on one you love, and it stays here for the whole family to print again."
               action={{ label: 'Make something', onPress: () => navigation.goBack() }}

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 
 import { EmptyPanel } from '@/components/ui/EmptyPanel';
 import { useFamilyData } from '@/hooks/useFamilyData';
-import { drawMascot } from '@/printables/mascot';
 
 import { PastSeasonCard } from './PastSeasonCard';
 
@@ -13,7 +12,7 @@ export function PastSeasonList() {
   if (pastSeasons.length === 0) {
     return (
       <EmptyPanel
-        drawing={drawMascot('sleeping')}
+        scene="sleeping"
         title="No past seasons yet"
         message="When you start your next season, this one is kept here with every spot, note and photo."
         action={{ label: 'Back to Planner', onPress: () => navigation.goBack() }}

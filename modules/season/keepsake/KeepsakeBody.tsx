@@ -8,7 +8,6 @@ import { GUTTER } from '@/constants/layout';
 import { SPACE } from '@/constants/spacing';
 import { formatSeasonYears } from '@/domain/season';
 import { buildKeepsakeDocument } from '@/printables/documents';
-import { drawMascot } from '@/printables/mascot';
 
 import { getPreviewContents, hasContents, toPrintablePages } from './keepsakeContents';
 import { MissingPhotoList } from './MissingPhotoList';
@@ -40,7 +39,7 @@ function EmptyBookPanel() {
   return (
     <ScrollView contentContainerStyle={styles.inset}>
       <EmptyPanel
-        drawing={drawMascot('album')}
+        scene="album"
         title="Nothing for the book yet"
         message="It fills up as the days go by, with each morning’s spot, note and photos."
         action={{

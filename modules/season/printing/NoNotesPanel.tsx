@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 
 import { EmptyPanel } from '@/components/ui/EmptyPanel';
 import { formatDate, type CalendarDate } from '@/domain/dates';
-import { drawMascot } from '@/printables/mascot';
 
 type NoNotesPanelProps = {
   /** Undefined when the whole season has no note. */
@@ -11,11 +10,10 @@ type NoNotesPanelProps = {
 
 export function NoNotesPanel({ date }: NoNotesPanelProps) {
   const navigation = useNavigation();
-  const drawing = drawMascot('make');
 
   return date ? (
     <EmptyPanel
-      drawing={drawing}
+      scene="make"
       title={`No note for ${formatDate(date, 'short')}`}
       message="Write an elf note for this day, and it becomes a card to cut out."
       action={{
@@ -25,7 +23,7 @@ export function NoNotesPanel({ date }: NoNotesPanelProps) {
     />
   ) : (
     <EmptyPanel
-      drawing={drawing}
+      scene="make"
       title="No notes to print"
       message="Each day with an elf note becomes a card to cut out. Suggested ideas come with one."
       action={{

@@ -13,7 +13,6 @@ import { formatSeason } from '@/domain/season';
 import { isSupplyReady } from '@/domain/supplies';
 import { formatCount } from '@/domain/text';
 import { useToday } from '@/hooks/useToday';
-import { drawMascot } from '@/printables/mascot';
 
 import { SupplyRow } from './SupplyRow';
 import { listSupplySections } from './supplyText';
@@ -43,7 +42,7 @@ function NoSuppliesPanel({ state: { hasSeasonSupplies, setRange } }: SupplyListP
   if (hasSeasonSupplies) {
     return (
       <EmptyPanel
-        drawing={drawMascot('sleeping')}
+        scene="sleeping"
         title="An easy week"
         message="These seven days need no props, but later ones do."
         action={{ label: 'Show the whole season', onPress: () => setRange('season') }}
@@ -52,7 +51,7 @@ function NoSuppliesPanel({ state: { hasSeasonSupplies, setRange } }: SupplyListP
   }
   return (
     <EmptyPanel
-      drawing={drawMascot('planner')}
+      scene="planner"
       title="Nothing to gather"
       message="When a coming day needs props, they show up here in one list."
       action={{ label: 'Back to Planner', onPress: () => navigation.goBack() }}

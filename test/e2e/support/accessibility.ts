@@ -1,6 +1,8 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+import { saveScreenshots } from './screenshots';
+
 const SETTLE_TIMEOUT_MS = 20_000;
 
 async function findProblems(page: Page): Promise<string[]> {
@@ -21,4 +23,9 @@ async function findProblems(page: Page): Promise<string[]> {
 /** Fails on serious and critical violations. Retries, since text may be in mid-fade. */
 export async function expectNoAxeViolations(page: Page): Promise<void> {
   await expect.poll(() => findProblems(page), { timeout: SETTLE_TIMEOUT_MS }).toEqual([]);
+}
+
+export async function auditScreen(page: Page, screenshotName: string): Promise<void> {
+  await saveScreenshots(page, screenshotName);
+  await expectNoAxeViolations(page);
 }

@@ -5,7 +5,7 @@ import { STORAGE_KEYS } from '@/dev/browser/deviceState';
 type ConsoleErrors = {
   /** Keeps matching errors from failing this test. */
   allow(pattern: RegExp): void;
-  watch(context: BrowserContext): void;
+  watchContext(context: BrowserContext): void;
 };
 
 type Fixtures = {
@@ -37,7 +37,7 @@ export const test = base.extend<Fixtures>({
       const messages: string[] = [];
       const allowedPatterns = [...BROWSER_MESSAGE_PATTERNS];
 
-      function watch(target: BrowserContext): void {
+      function watchContext(target: BrowserContext): void {
         target.on('weberror', (event) =>
           messages.push(event.error().stack || String(event.error())),
         );
@@ -46,7 +46,7 @@ export const test = base.extend<Fixtures>({
         });
       }
 
-      watch(context);
+      watchContext(context);
       await provide({ allow: (pattern) => allowedPatterns.push(pattern), watch });
 
       const unexpected = messages.filter(
@@ -59,7 +59,7 @@ export const test = base.extend<Fixtures>({
 
   secondPage: async ({ browser, consoleErrors }, provide) => {
     const context = await browser.newContext();
-    consoleErrors.watch(context);
+    consoleErrors.watchContext(context);
     await provide(await context.newPage());
     await context.close();
   },

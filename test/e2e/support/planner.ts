@@ -17,3 +17,9 @@ export async function expectDay(page: Page, shortDate: string, description: stri
 export async function fetchPlan(parent: Parent, date: string): Promise<DayPlan | undefined> {
   return (await fetchRecords(parent)).dayPlans.find((plan) => plan.date === date);
 }
+
+/** Returns the server's plans as "12-03 Zipline, planned", in date order. */
+export async function fetchPlanSummaries(parent: Parent): Promise<string[]> {
+  const { dayPlans } = await fetchRecords(parent);
+  return dayPlans.map((plan) => `${plan.date.slice(5)} ${plan.spotTitle}, ${plan.status}`).sort();
+}

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { renderSamplePhoto, SAMPLE_PHOTO_SIZE } from '@/dev/server/samplePhotos';
 import type { OperationInput } from '@/domain/operations';
 import { createUploadForm } from '@/test/support/apiClient';
 
-import { callApi, expect, openApp, sendOperation, type Parent } from '../support';
-import { getButton } from '../support/accountSteps';
+import { callApi, sendOperation, type Parent } from './api';
+import { getButton } from './controls';
+import { openApp } from './device';
 
 export type ImageFile = { name: string; mimeType: string; buffer: Buffer };
 
