@@ -47,7 +47,7 @@ export const test = base.extend<Fixtures>({
       }
 
       watchContext(context);
-      await provide({ allow: (pattern) => allowedPatterns.push(pattern), watch });
+      await provide({ allow: (pattern) => allowedPatterns.push(pattern), watchContext });
 
       const unexpected = messages.filter(
         (text) => !allowedPatterns.some((pattern) => pattern.test(text)),
