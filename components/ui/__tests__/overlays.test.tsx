@@ -16,7 +16,8 @@ import { useDiscardGuard } from '../useDiscardGuard';
 jest.useFakeTimers();
 
 async function pressButton(name: string) {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 describe('useConfirm', () => {
@@ -102,11 +103,11 @@ describe('showToast', () => {
     expect(screen.queryByText('Days swapped')).toBeNull();
   });
 
-  test('a repeated message is shown once', () => {
+  test('a repeated message is shown once', async () => {
     renderUi(null);
     act(() => showToast({ message: 'Copied' }));
     act(() => showToast({ message: 'Copied' }));
-    expect(screen.getAllByText('Copied')).toHaveLength(1);
+    expect(await screen.findAllByText('Copied')).toHaveLength(1);
   });
 
   test('a repeated message offers the latest action', async () => {

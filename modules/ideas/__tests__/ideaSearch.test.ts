@@ -36,7 +36,7 @@ it.each([
   [{ ageBand: '4–5' }, { minAge: 4 }, { minAge: 5 }],
   [{ mess: 'high' }, { mess: 'high' }, { mess: 'low' }],
   [{ props: 'none' }, { props: [] }, { props: ['Paper'] }],
-  [{ props: 'common' }, { props: ['Paper'] }, { props: ['Tuba'] }],
+  [{ props: 'common' }, { props: ['White paper'] }, { props: ['Tuba'] }],
   [{ maxMinutes: 5 }, { minutes: 5 }, { minutes: 6 }],
   [{ isFavorite: true }, { id: 'favorite' }, {}],
   [{ isOwn: true }, { familyId: family.id }, {}],
