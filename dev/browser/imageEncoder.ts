@@ -1,12 +1,12 @@
-import { Mutex } from 'async-mutex';
-
+import { MAX_PHOTO_EDGE_PIXELS } from '@/domain/limits';
+import { createImageEncoder } from '@/services/device/imageEncoder';
 import type { EncodedImage, ImageEncoder, JpegOptions } from '@/services/device/platform';
 
-// The web build of expo-image-manipulator encodes a full-size PNG on every render and resamples in
-// JavaScript, which is several times slower than drawing on a canvas directly.
-async function encodeJpeg(uri: string, { maxEdge, quality }: JpegOptions): Promise<EncodedImage> {
-  // createImageBitmap applies the EXIF orientation.
-  const bitmap = await createImageBitmap(await (await fetch(uri)).blob());
+async function encodeOnCanvas(
+  source: Blob,
+  { maxEdge, quality }: JpegOptions,
+): Promise<EncodedImage> {
+  const bitmap = await createImageBitmap(source);
   const scale = Math.min(1, maxEdge / Math.max(bitmap.width, bitmap.height));
   const width = Math.max(1, Math.round(bitmap.width * scale));
   const height = Math.max(1, Math.round(bitmap.height * scale));
@@ -25,7 +25,19 @@ async function encodeJpeg(uri: string, { maxEdge, quality }: JpegOptions): Promi
   return { uri: URL.createObjectURL(jpeg), width, height };
 }
 
+/**
+ * Imported JPEGs go through the app's own encoder. A canvas takes the two cases in which the web
+ * build of expo-image-manipulator differs from a phone's: it turns transparency black, and it
+ * resamples in JavaScript, which takes minutes for the photos of a keepsake book.
+ */
 export function createBrowserImageEncoder(): ImageEncoder {
-  const mutex = new Mutex();
-  return { encodeJpeg: (uri, options) => mutex.runExclusive(() => encodeJpeg(uri, options)) };
+  const appEncoder = createImageEncoder();
+  return {
+    async encodeJpeg(uri, options) {
+      const source = await (await fetch(uri)).blob();
+      const isJpegImport =
+        source.type === 'image/jpeg' && options.maxEdge === MAX_PHOTO_EDGE_PIXELS;
+      return isJpegImport ? appEncoder.encodeJpeg(uri, options) : encodeOnCanvas(source, options);
+    },
+  };
 }

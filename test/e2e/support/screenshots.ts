@@ -13,6 +13,8 @@ export async function saveScreenshots(page: Page, name: string): Promise<void> {
   const viewport = page.viewportSize();
   if (!outputDirectory || !viewport) return;
 
+  // A sheet may still be opening, and pictures render after the text beside them.
+  await page.waitForTimeout(2 * TRANSITION_DURATION_MS);
   for (const width of process.env.SCREENSHOT_WIDTHS?.split(',').map(Number) ?? [viewport.width]) {
     await page.setViewportSize({ ...viewport, width });
     for (const colorScheme of ['dark', 'light'] as const) {
