@@ -21,7 +21,7 @@ async function findProblems(page: Page): Promise<string[]> {
 }
 
 /** Fails on serious and critical violations. Retries, since text may be in mid-fade. */
-export async function expectNoAxeViolations(page: Page): Promise<void> {
+async function expectNoAxeViolations(page: Page): Promise<void> {
   await expect.poll(() => findProblems(page), { timeout: SETTLE_TIMEOUT_MS }).toEqual([]);
 }
 
