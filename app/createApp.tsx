@@ -1,7 +1,9 @@
+import { loadAsync as loadFonts } from 'expo-font';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ComponentType } from 'react';
 
 import { UiProvider } from '@/components/ui/UiProvider';
+import { FONT_ASSETS } from '@/constants/fonts';
 import { usePreference } from '@/hooks/usePreference';
 import { ServicesContext, useServices } from '@/hooks/useServices';
 import { createServices } from '@/services/createServices';
@@ -31,7 +33,8 @@ export function createApp(platform: DevicePlatform): ComponentType {
   const services = createServices(platform);
   platform.backgroundRefresh.setTask(services.refreshInBackground);
   void preventAutoHideAsync();
-  void services.startServices();
+  // Fonts load while storage is read. useStartup waits for both, and handles a font error.
+  void Promise.allSettled([loadFonts(FONT_ASSETS), services.startServices()]);
 
   return function App() {
     return (

@@ -6,7 +6,7 @@ import { createBrowserPlatform } from './browser/createBrowserPlatform';
 import { loadStoredPhotos } from './browser/fileStore';
 import { withShell } from './shell/withShell';
 
-const App = withShell(createApp(createBrowserPlatform()));
-
-// FileStore.getPhotoUri is synchronous, so IndexedDB must be read before the first render.
-void loadStoredPhotos().finally(() => registerRootComponent(App));
+// FileStore.getPhotoUri is synchronous, so IndexedDB must be read before the app starts.
+void loadStoredPhotos().finally(() => {
+  registerRootComponent(withShell(createApp(createBrowserPlatform())));
+});

@@ -43,7 +43,6 @@ export function createServices(platform: DevicePlatform) {
   async function restoreAndStart(): Promise<void> {
     await restoreState();
     photos.startUploads();
-    notifications.startNotifications();
   }
 
   let startup: Promise<void> | undefined;
@@ -54,13 +53,30 @@ export function createServices(platform: DevicePlatform) {
     return startup;
   }
 
+  let areNotificationsStarted = false;
+
+  /** Separate from startServices, so that scheduling reminders doesn't delay the first screen. */
+  function startNotifications(): void {
+    if (!areNotificationsStarted) notifications.startNotifications();
+    areNotificationsStarted = true;
+  }
+
   async function refreshInBackground(): Promise<void> {
     await startServices();
+    startNotifications();
     if (session.store.getState().status === 'storageError') await restoreState();
     await session.synchronize();
     await notifications.flushNotifications();
     await photos.flushUploads();
   }
 
-  return { ...core, photos, notifications, startServices, restoreState, refreshInBackground };
+  return {
+    ...core,
+    photos,
+    notifications,
+    startServices,
+    startNotifications,
+    restoreState,
+    refreshInBackground,
+  };
 }

@@ -1,4 +1,5 @@
 import { TabHeaderActions } from '@/components/TabHeaderActions';
+import { Deferred } from '@/components/ui/Deferred';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { formatSeason } from '@/domain/season';
 import { useFamilyData } from '@/hooks/useFamilyData';
@@ -19,8 +20,10 @@ export function PlannerScreen() {
     >
       <DayList days={days}>
         <TonightSection days={days} />
-        <SeasonProgress days={days} />
-        <SeasonTools />
+        <Deferred>
+          <SeasonProgress days={days} />
+          <SeasonTools />
+        </Deferred>
       </DayList>
     </TabScreen>
   );

@@ -7,9 +7,11 @@ import { useServices } from '@/hooks/useServices';
 import { useSessionState } from '@/hooks/useSessionState';
 import { startPolling } from '@/services/sync/polling';
 
-/** Returns true once the fonts and the stored session have loaded, and then starts polling. */
+const MAX_IDLE_WAIT_MS = 3000;
+
+/** Returns true once the fonts and the stored session have loaded. Syncing starts after that. */
 export function useStartup(): boolean {
-  const { session } = useServices();
+  const { session, startServices, startNotifications } = useServices();
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isSessionLoaded = useSessionState((state) => state.status !== 'loading');
   const isReady = isSessionLoaded && (areFontsLoaded || fontError !== null);
@@ -17,8 +19,18 @@ export function useStartup(): boolean {
   useEffect(() => {
     if (!isReady) return;
     hideSplashScreen();
-    return startPolling(session.synchronize);
-  }, [isReady, session]);
+
+    let stopPolling: (() => void) | undefined;
+    function startBackgroundWork() {
+      stopPolling = startPolling(session.synchronize);
+      void startServices().then(startNotifications);
+    }
+    const idleHandle = requestIdleCallback(startBackgroundWork, { timeout: MAX_IDLE_WAIT_MS });
+    return () => {
+      cancelIdleCallback(idleHandle);
+      stopPolling?.();
+    };
+  }, [isReady, session, startServices, startNotifications]);
 
   return isReady;
 }

@@ -1,5 +1,3 @@
-import axios, { isAxiosError } from 'axios';
-
 import type { DevicePlatform, NotificationMessage } from '@/services/device/platform';
 import { createPreferences } from '@/services/preferences';
 
@@ -17,6 +15,16 @@ async function areNotificationsEnabled(): Promise<boolean> {
   return preferences.store.getState().areNotificationsEnabled;
 }
 
+/** Resolves to null on a failure, which the app's own sync reports. */
+function fetchPushes(url: string, token: string): Promise<{ pushes: Push[] } | null> {
+  return fetch(url, {
+    headers: { Authorization: `Bearer ${token}` },
+    signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+  })
+    .then((response) => (response.ok ? response.json() : null))
+    .catch(() => null);
+}
+
 /** The client half of the local push gateway: shows what the dev server recorded for this user. */
 export function startPushClient({
   apiUrl,
@@ -27,11 +35,8 @@ export function startPushClient({
 
   async function showNewPushes(token: string): Promise<void> {
     const lastId = cursor?.token === token ? cursor.lastId : null;
-    const { data } = await axios.get<{ pushes: Push[] }>(`${apiUrl}/dev/pushes`, {
-      params: { after: lastId ?? 0 },
-      headers: { Authorization: `Bearer ${token}` },
-      timeout: REQUEST_TIMEOUT_MS,
-    });
+    const data = await fetchPushes(`${apiUrl}/dev/pushes?after=${lastId ?? 0}`, token);
+    if (!data) return;
     cursor = { token, lastId: data.pushes.at(-1)?.id ?? lastId ?? 0 };
 
     // The first response holds the pushes from before this page load or sign-in.
@@ -45,9 +50,6 @@ export function startPushClient({
     try {
       const token = await tokenStore.readToken();
       if (token && navigator.onLine) await showNewPushes(token);
-    } catch (error) {
-      // The app's own sync reports an unreachable server or an expired token.
-      if (!isAxiosError(error)) throw error;
     } finally {
       setTimeout(pollServer, POLL_INTERVAL_MS);
     }

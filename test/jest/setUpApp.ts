@@ -11,5 +11,6 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-// React Native has this global, but its Jest preset does not.
+// React Native has these globals, but its Jest preset does not.
 globalThis.requestIdleCallback = (callback) => setTimeout(callback);
+globalThis.cancelIdleCallback = (handle) => clearTimeout(handle);

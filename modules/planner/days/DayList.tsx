@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useAnimatedRef, useReducedMotion, useScrollOffset } from 'react-native-reanimated';
@@ -57,6 +57,9 @@ export function DayList({ days, children }: DayListProps) {
     topInset: STRIP_HEIGHT,
   });
 
+  // The first render holds only `children`, which fill most of the screen.
+  const hasRows = useDeferredValue(true, false);
+
   const morningDate = useMorningDate();
   const [chosenDate, setChosenDate] = useState<CalendarDate | null>(null);
   const selectedIndex = Math.max(
@@ -103,7 +106,7 @@ export function DayList({ days, children }: DayListProps) {
       <View collapsable={false} style={styles.viewport}>
         <FlatList<Item>
           ref={listRef}
-          data={[STRIP_ITEM, ...days]}
+          data={hasRows ? [STRIP_ITEM, ...days] : []}
           // Heights are recorded by index, so a new start date must mount and measure each row again.
           keyExtractor={(_item, index) => `${seasonStart}/${index}`}
           renderItem={renderItem}

@@ -102,6 +102,7 @@ export async function setUpDevice(permission = GRANTED) {
   const services = createProcess('active');
   const { session } = services;
   await services.startServices();
+  services.startNotifications();
   await unwrapValue(
     session.signUp({ email: 'alex@example.com', password: PASSWORD, displayName: 'Alex' }),
   );

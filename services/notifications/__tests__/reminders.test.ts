@@ -69,7 +69,9 @@ describe('scheduled reminders', () => {
   it('are rebuilt at launch', async () => {
     const { scheduled, createProcess } = await setUpDevice();
     scheduled.clear();
-    await createProcess('active').startServices();
+    const relaunched = createProcess('active');
+    await relaunched.startServices();
+    relaunched.startNotifications();
     await waitUntilIdle();
     expect(scheduled.size).toBe(3);
   });
@@ -141,6 +143,7 @@ describe('the notification permission', () => {
     await notifications.requestPermissionOnce();
     const relaunched = createProcess('active');
     await relaunched.startServices();
+    relaunched.startNotifications();
     await relaunched.notifications.requestPermissionOnce();
     expect(platform.notifications.requestPermission).toHaveBeenCalledTimes(1);
   });
