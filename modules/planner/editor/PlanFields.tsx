@@ -1,6 +1,7 @@
 import { useWatch } from 'react-hook-form';
 
 import { Card } from '@/components/ui/Card';
+import { Deferred } from '@/components/ui/Deferred';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { StepList } from '@/components/ui/StepList';
 import { TextField } from '@/components/ui/TextField';
@@ -40,24 +41,26 @@ export function PlanFields({ editor }: PlanFieldsProps) {
         placeholder="Where in the house?"
         enterKeyHint="done"
       />
-      {steps.length > 0 && (
-        <FieldFrame label="Steps">
-          <Card>
-            <StepList steps={steps} />
-          </Card>
-        </FieldFrame>
-      )}
-      <PropsField form={form} />
-      <NoteField control={control} />
-      <TimeField
-        control={control}
-        name="reminderTime"
-        label="Reminder time"
-        placeholder={`Family default, ${formatTime(familyTime)}`}
-        hint="The reminder comes the night before."
-        initialTime={familyTime}
-        isClearable
-      />
+      <Deferred>
+        {steps.length > 0 && (
+          <FieldFrame label="Steps">
+            <Card>
+              <StepList steps={steps} />
+            </Card>
+          </FieldFrame>
+        )}
+        <PropsField form={form} />
+        <NoteField control={control} />
+        <TimeField
+          control={control}
+          name="reminderTime"
+          label="Reminder time"
+          placeholder={`Family default, ${formatTime(familyTime)}`}
+          hint="The reminder comes the night before."
+          initialTime={familyTime}
+          isClearable
+        />
+      </Deferred>
     </>
   );
 }
