@@ -1,43 +1,23 @@
-import { MAX_PHOTO_EDGE_PIXELS } from '@/domain/limits';
 import { createImageEncoder } from '@/services/device/imageEncoder';
-import type { EncodedImage, ImageEncoder, JpegOptions } from '@/services/device/platform';
+import type { ImageEncoder } from '@/services/device/platform';
 
-async function encodeOnCanvas(
-  source: Blob,
-  { maxEdge, quality }: JpegOptions,
-): Promise<EncodedImage> {
+async function flattenOntoWhite(uri: string): Promise<string> {
+  const source = await (await fetch(uri)).blob();
+  if (source.type === 'image/jpeg') return uri;
+
   const bitmap = await createImageBitmap(source);
-  const scale = Math.min(1, maxEdge / Math.max(bitmap.width, bitmap.height));
-  const width = Math.max(1, Math.round(bitmap.width * scale));
-  const height = Math.max(1, Math.round(bitmap.height * scale));
-
-  const canvas = new OffscreenCanvas(width, height);
-  const context = canvas.getContext('2d', { willReadFrequently: true });
+  const canvas = new OffscreenCanvas(bitmap.width, bitmap.height);
+  const context = canvas.getContext('2d');
   if (!context) throw new Error('OffscreenCanvas has no 2D context.');
-  // JPEG would encode transparent pixels as black.
   context.fillStyle = 'white';
-  context.fillRect(0, 0, width, height);
-  context.imageSmoothingQuality = 'medium';
-  context.drawImage(bitmap, 0, 0, width, height);
+  context.fillRect(0, 0, bitmap.width, bitmap.height);
+  context.drawImage(bitmap, 0, 0);
   bitmap.close();
-
-  const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality });
-  return { uri: URL.createObjectURL(jpeg), width, height };
+  return URL.createObjectURL(await canvas.convertToBlob());
 }
 
-/**
- * Imported JPEGs go through the app's own encoder. A canvas takes the two cases in which the web
- * build of expo-image-manipulator differs from a phone's: it turns transparency black, and it
- * resamples in JavaScript, which takes minutes for the photos of a keepsake book.
- */
+/** The app's own encoder, except that a browser would turn transparent pixels black. */
 export function createBrowserImageEncoder(): ImageEncoder {
-  const appEncoder = createImageEncoder();
-  return {
-    async encodeJpeg(uri, options) {
-      const source = await (await fetch(uri)).blob();
-      const isJpegImport =
-        source.type === 'image/jpeg' && options.maxEdge === MAX_PHOTO_EDGE_PIXELS;
-      return isJpegImport ? appEncoder.encodeJpeg(uri, options) : encodeOnCanvas(source, options);
-    },
-  };
+  const { encodeJpeg } = createImageEncoder();
+  return { encodeJpeg: async (uri, options) => encodeJpeg(await flattenOntoWhite(uri), options) };
 }

@@ -1,6 +1,7 @@
 import type { Photo } from '@/domain/records';
 import type { PrintablePhoto } from '@/printables/documents';
 
+import type { EncodedImage } from '../device/platform';
 import { toFailure, toSuccess, UNAUTHORIZED_FAILURE, type Failure, type Result } from '../result';
 import type { PhotoDependencies } from './dependencies';
 import { PHOTO_JPEG_OPTIONS, UNDECODABLE_FAILURE } from './importPhoto';
@@ -23,6 +24,20 @@ const NOT_SHARED: Failure = {
 export function createPhotoFiles({ session, platform }: PhotoDependencies, store: PhotoStore) {
   const { files, imageEncoder, sharing } = platform;
 
+  async function downloadPhoto(
+    photo: Photo,
+    url: string,
+    fileName: string,
+  ): Promise<Result<string>> {
+    const source = session.getMediaSource(url);
+    if (!source) return toFailure(UNAUTHORIZED_FAILURE);
+    return files
+      .downloadFile({ url: source.uri, headers: source.headers, cacheKey: url, fileName })
+      .then(toSuccess, () =>
+        toFailure(photo.uploadState === 'queued' ? NOT_UPLOADED : NOT_DOWNLOADED),
+      );
+  }
+
   /** A temporary copy of the queued file, or else of the server's. */
   async function getLocalPhotoUri(photo: Photo): Promise<Result<string>> {
     const fileName = `Photo-${photo.takenOn}-${photo.mediaId.slice(0, 8)}.jpg`;
@@ -30,32 +45,40 @@ export function createPhotoFiles({ session, platform }: PhotoDependencies, store
     // The copy fails if the upload has just finished, and then the server has the file.
     const copyUri =
       localPhoto && (await files.copyPhoto(localPhoto.fileName, fileName).catch(() => null));
-    if (copyUri) return toSuccess(copyUri);
+    return copyUri ? toSuccess(copyUri) : downloadPhoto(photo, photo.mediaUrl, fileName);
+  }
 
-    const source = session.getMediaSource(photo.mediaUrl);
-    if (!source) return toFailure(UNAUTHORIZED_FAILURE);
-    return files
-      .downloadFile({
-        url: source.uri,
-        headers: source.headers,
-        cacheKey: photo.mediaUrl,
-        fileName,
-      })
-      .then(toSuccess, () =>
-        toFailure(photo.uploadState === 'queued' ? NOT_UPLOADED : NOT_DOWNLOADED),
-      );
+  /** Saves most of the download and all of the decoding. Null if the server can't provide it. */
+  async function downsizeOnServer(photo: Photo, maxEdge: number): Promise<EncodedImage | null> {
+    const { mediaId, mediaUrl, width, height } = photo;
+    if (photo.uploadState !== 'uploaded' || !width || !height) return null;
+    const scale = maxEdge / Math.max(width, height);
+    if (scale >= 1) return null;
+
+    const file = await downloadPhoto(
+      photo,
+      `${mediaUrl}?maxEdge=${maxEdge}`,
+      `Print-${mediaId}.jpg`,
+    );
+    if (!file.ok) return null;
+    return { uri: file.value, width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
   }
 
   async function loadPrintablePhoto(
     photo: Photo,
     options = PHOTO_JPEG_OPTIONS,
   ): Promise<Result<PrintablePhoto>> {
-    const file = await getLocalPhotoUri(photo);
-    if (!file.ok) return file;
-    try {
-      const { uri, width, height } = await imageEncoder.encodeJpeg(file.value, options);
+    async function inlineImage({ uri, width, height }: EncodedImage) {
       const dataUri = `data:image/jpeg;base64,${await files.readBase64(uri)}`;
       return toSuccess({ dataUri, width, height, note: photo.note });
+    }
+
+    try {
+      const downsized = await downsizeOnServer(photo, options.maxEdge);
+      if (downsized) return await inlineImage(downsized);
+      // Also works offline, from the queued file or the image cache.
+      const file = await getLocalPhotoUri(photo);
+      return file.ok ? await inlineImage(await imageEncoder.encodeJpeg(file.value, options)) : file;
     } catch {
       return toFailure(UNDECODABLE_FAILURE);
     }

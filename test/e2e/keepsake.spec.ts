@@ -11,7 +11,7 @@ import {
 } from './support';
 import { createPhotoRecord, createPhotos, openAlbum, uploadSample } from './support/album';
 
-const FULL_SIZE_PHOTO_URL = /\/media\/[\w-]+$/;
+const FULL_SIZE_PHOTO_URL = /\/media\/[\w-]+(\?maxEdge=\d+)?$/;
 
 /** The photo of December 2 is on the server. That of December 3 is still on another device. */
 async function openKeepsake(page) {

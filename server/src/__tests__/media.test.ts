@@ -69,6 +69,17 @@ describe('an accepted upload', () => {
     },
   );
 
+  test('can be downloaded in a smaller size', async () => {
+    const { mediaUrl } = await requireOkBody(owner.uploadFile(await createJpeg(2048, 1024)));
+    const { bytes } = await owner.sendRequest('GET', `${mediaUrl}?maxEdge=1000`);
+    expect(await sharp(bytes).metadata()).toMatchObject({ width: 1000, height: 500 });
+  });
+
+  test.each(['0', '2049', 'large'])('cannot be downloaded with maxEdge=%s', async (maxEdge) => {
+    const { mediaUrl } = await requireOkBody(owner.uploadFile(await createJpeg()));
+    expect((await owner.sendRequest('GET', `${mediaUrl}?maxEdge=${maxEdge}`)).status).toBe(400);
+  });
+
   test('that is sideways is turned upright', async () => {
     const file = await createSolidImage(64, 48).withMetadata({ orientation: 6 }).jpeg().toBuffer();
     for (const variant of Object.values(await uploadAndDownload(file))) {

@@ -1,4 +1,4 @@
-import { Mutex } from 'async-mutex';
+import { Mutex, Semaphore } from 'async-mutex';
 import sharp from 'sharp';
 
 import { Rejection } from '@/domain/errors';
@@ -11,10 +11,13 @@ const ALLOWED_DECODERS = ['VipsForeignLoadJpeg', 'VipsForeignLoadPng', 'VipsFore
 // Optimized Huffman tables would make the encoder buffer the whole image.
 const IMAGE_ENCODING = { quality: 86, optimizeCoding: false };
 const THUMBNAIL_ENCODING = { quality: 78 };
+const PRINT_ENCODING = { quality: 72 };
 const THUMBNAIL_EDGE_PIXELS = 512;
 
 // One image at a time bounds memory, and leaves libuv's other threads to files and password hashes.
 const decoderMutex = new Mutex();
+// A queue of its own, so that someone's keepsake book never delays an upload.
+const downsizeSemaphore = new Semaphore(2);
 
 // Each file is read once, so libvips's cache would only hold memory and descriptors.
 sharp.cache(false);
@@ -52,14 +55,20 @@ function encodeImage(filePath: string): Promise<Buffer> {
     .catch(rejectDamagedFile);
 }
 
-function encodeThumbnail(image: Buffer): Promise<Buffer> {
+function encodeWithin(
+  image: Buffer | string,
+  maxEdge: number,
+  encoding: { quality: number },
+): Promise<Buffer> {
   return sharp(image)
-    .resize(THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS, {
-      fit: 'inside',
-      withoutEnlargement: true,
-    })
-    .jpeg(THUMBNAIL_ENCODING)
+    .resize(maxEdge, maxEdge, { fit: 'inside', withoutEnlargement: true })
+    .jpeg(encoding)
     .toBuffer();
+}
+
+/** Returns a smaller copy of the stored JPEG at `filePath`, for printing. */
+export function downsizeImage(filePath: string, maxEdge: number): Promise<Buffer> {
+  return downsizeSemaphore.runExclusive(() => encodeWithin(filePath, maxEdge, PRINT_ENCODING));
 }
 
 /** Validates an upload by decoding all of it, and re-encodes it as upright JPEGs. */
@@ -67,6 +76,9 @@ export function processImage(filePath: string): Promise<MediaFiles> {
   return decoderMutex.runExclusive(async () => {
     await validateHeader(filePath);
     const image = await encodeImage(filePath);
-    return { image, thumbnail: await encodeThumbnail(image) };
+    return {
+      image,
+      thumbnail: await encodeWithin(image, THUMBNAIL_EDGE_PIXELS, THUMBNAIL_ENCODING),
+    };
   });
 }

@@ -4,13 +4,14 @@ import { z } from 'zod';
 
 import { parseInput, Rejection } from '@/domain/errors';
 import { idSchema } from '@/domain/fields';
+import { MAX_PHOTO_EDGE_PIXELS } from '@/domain/limits';
 import { getMediaUrls } from '@/domain/media';
 
 import type { ServerContext } from '../context';
 import { createFamilyNotFoundRejection, lockFamily } from '../families/familyState';
 import { getSession } from '../http/authentication';
 import { raiseVersion } from '../sync/versions';
-import { processImage } from './imageProcessing';
+import { downsizeImage, processImage } from './imageProcessing';
 import { hasMedia, registerMedia } from './mediaRecords';
 import type { MediaKey, MediaVariant } from './mediaStore';
 import { receiveFile } from './multipart';
@@ -19,6 +20,10 @@ const uploadFieldsSchema = z.object({
   mediaId: idSchema.default(() => randomUUID()),
   /** Keeps a photo that was queued in one family from being uploaded to the user's next one. */
   familyId: idSchema.optional(),
+});
+
+const downloadQuerySchema = z.object({
+  maxEdge: z.coerce.number().int().min(1).max(MAX_PHOTO_EDGE_PIXELS).optional(),
 });
 
 const SEND_FILE_OPTIONS = {
@@ -38,9 +43,12 @@ export function createMediaRoutes({ database, mediaStore }: ServerContext): Rout
     return async (request, response) => {
       const { familyId } = getSession(request);
       const mediaId = parseInput(idSchema, request.params.mediaId);
+      const { maxEdge } = parseInput(downloadQuerySchema, request.query);
       const filePath = familyId && (await findMediaFile({ familyId, mediaId }, variant));
       if (!filePath) throw new Rejection('not_found', 'This picture isn’t available.');
-      response.sendFile(filePath, { ...SEND_FILE_OPTIONS });
+      if (maxEdge === undefined) return response.sendFile(filePath, { ...SEND_FILE_OPTIONS });
+      const jpeg = await downsizeImage(filePath, maxEdge);
+      response.type('jpeg').send(jpeg);
     };
   }
 
