@@ -58,8 +58,8 @@ export function createRecordStorage(storage: KeyValueStorage, userId: string, fa
     const unreadableCopies: [string, string][] = [];
 
     function parseEntries<Value>(keyPrefix: string, schema: z.ZodType<Value>): Value[] {
-      return entries.flatMap(([key, json]) => {
-        if (!key.startsWith(keyPrefix)) return [];
+      const matchingEntries = entries.filter((entry) => entry[0].startsWith(keyPrefix));
+      return matchingEntries.flatMap(([key, json]) => {
         const value = parseStoredValue(schema, json);
         if (value !== null) return [value];
         unreadableCopies.push([key.replace(recordsPrefix, `${prefix}unreadable/`), json ?? '']);

@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './support/chromium';
@@ -8,7 +10,7 @@ export default defineConfig({
   outputDir: '../../test-results',
   globalSetup: './support/globalSetup.ts',
   fullyParallel: true,
-  workers: 2,
+  workers: Math.max(2, availableParallelism() - 1),
   retries: 0,
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
