@@ -45,14 +45,12 @@ export function createUploadQueue(
 
   function publishPhotos(): void {
     onChange(
-      journal
-        .listEntries()
-        .map(({ id, status, message }) => ({
-          id,
-          status,
-          message,
-          fileName: journal.getFileName(id),
-        })),
+      journal.listEntries().map(({ id, status, message }) => ({
+        id,
+        status,
+        message,
+        fileName: journal.getFileName(id),
+      })),
     );
   }
 
