@@ -70,6 +70,7 @@ export function createMemoryDevice() {
     entries,
     reportedErrors,
     getToken: () => secureEntries.get('token'),
+    setToken: (token: string) => secureEntries.set('token', token),
     createProcess,
     launchSession,
   };
