@@ -19,6 +19,7 @@ const MATERIALS: Record<string, Material> = {
   'white crayon': { listing: 'A white crayon' },
   markers: { listing: 'Washable markers', minAge: SMALL_PARTS_MIN_AGE },
   'colored pencils': { listing: 'Colored pencils', minAge: POINTED_TOOL_MIN_AGE },
+  pencil: { listing: 'A pencil', minAge: POINTED_TOOL_MIN_AGE },
   pen: { listing: 'A pen', minAge: SMALL_PARTS_MIN_AGE },
   'finger paint': { listing: 'Washable finger paint' },
   'blue paint': { listing: 'Washable blue paint' },

@@ -6,9 +6,9 @@ import {
   createTube,
   drawDetail,
   drawLabel,
-  drawLine,
   drawShape,
   drawStripes,
+  drawTrimmedLine,
   mapRange,
   mirrorPart,
   type Part,
@@ -16,7 +16,7 @@ import {
 import { drawElf } from '@/printables/parts/elf';
 
 import { drawCharacter, drawStars, drawTokens } from '../drawing/decorations';
-import { BOX_EDGES, drawFold } from '../drawing/layout';
+import { BOX_EDGES, drawFold, drawRule } from '../drawing/layout';
 import { drawHeading } from '../drawing/lettering';
 import { createArchedBox, createRectangle } from '../drawing/outlines';
 import type { Motif } from '../motifs/types';
@@ -27,8 +27,11 @@ const SKI_WIDTH = 34;
 const SKI_LENGTH = 238;
 const STRAP_WIDTH = 16;
 const STRAP_LENGTH = 56;
-const POLE_WIDTH = 20;
-const POLE_LENGTH = 140;
+/** Rolls into a tube 9 mm across, which slides off a pencil of 7 to 8 mm. */
+const POLE_CIRCUMFERENCE = 28;
+const POLE_LENGTH = 148;
+const GRIP_LENGTH = 22;
+const STRIPE_SPACING = 10.5;
 const BIB_SIZE = 62;
 
 function createSki(motif: Motif): Panel {
@@ -71,13 +74,19 @@ function createBib(motif: Motif): Panel {
   return { outline: createBox(0, 0, BIB_SIZE, BIB_SIZE, 7), color: motif.backgroundColor, art };
 }
 
+/** Each line drops by two stripes across the piece, so alternating colors meet at the seam. */
+function drawPoleStripes(): Part {
+  const shaft = createBox(0, GRIP_LENGTH, POLE_CIRCUMFERENCE, POLE_LENGTH - GRIP_LENGTH, 0);
+  return mapRange(14, (index) => {
+    const y = GRIP_LENGTH + (index - 1.5) * STRIPE_SPACING;
+    return drawTrimmedLine(shaft, [
+      [0, y],
+      [POLE_CIRCUMFERENCE, y + 2 * STRIPE_SPACING],
+    ]);
+  });
+}
+
 function listSidePieces(motif: Motif, side: string, index: number): Piece[] {
-  const stripes = mapRange(13, (stripe) =>
-    drawLine([
-      [0, 4 + stripe * 10],
-      [POLE_WIDTH, 14 + stripe * 10],
-    ]),
-  );
   return [
     { ...createSki(motif), label: `${side} ski`, transform: { x: 2 + index * 41, y: 8 } },
     {
@@ -85,13 +94,15 @@ function listSidePieces(motif: Motif, side: string, index: number): Piece[] {
       outline: createRectangle(STRAP_WIDTH, STRAP_LENGTH),
       tabEdges: [BOX_EDGES.top, BOX_EDGES.bottom],
       art: drawStars('8,12 8,28 8,44', 5),
-      transform: { x: 160, y: 98 + index * 84 },
+      transform: { x: 169, y: 97 + index * 85 },
     },
     {
       label: `${side} pole`,
-      outline: createRectangle(POLE_WIDTH, POLE_LENGTH),
-      art: [stripes, drawFold([POLE_WIDTH / 2, 0], [POLE_WIDTH / 2, POLE_LENGTH])],
-      transform: { x: 89 + index * 32, y: 98 },
+      outline: createRectangle(POLE_CIRCUMFERENCE, POLE_LENGTH),
+      tabEdges: [BOX_EDGES.right],
+      hasFlatTabs: true,
+      art: [drawRule(0, GRIP_LENGTH, POLE_CIRCUMFERENCE), drawPoleStripes()],
+      transform: { x: 84 + index * 42, y: 98 },
     },
   ];
 }
@@ -108,7 +119,7 @@ function createMedal(motif: Motif): Panel {
 }
 
 function drawSkier(motif: Motif): Part {
-  const pole = createTube('47,-74 62,6', 6);
+  const pole = createTube('47,-74 62,6', 8);
   return [
     [-16, 4].map((y) =>
       projectPart(drawPanel(createSki(motif)), [140 - y, y, 0], [0, 0.14, -1], [-1, 0, 0]),
@@ -136,7 +147,7 @@ export const SKI_SET: CraftDesign = {
       assembleSteps: [
         'Bend the tips of the [left ski] and [right ski] up on the dashed lines.',
         'Curve each strap into an arch and fold its tabs under. Stick both tabs in the box on a ski with the {glue stick}, so a boot can slide in from behind.',
-        'Fold the [left pole] and [right pole] in half the long way, stripes outside, and glue them shut.',
+        'Roll each pole around a {pencil} to make a long tube, stripes outside. Glue the striped edge over the tab, press and count to ten, then slide the pencil out.',
       ],
     },
     {
@@ -145,7 +156,7 @@ export const SKI_SET: CraftDesign = {
         { ...createMedal(motif), label: 'medal', transform: { x: 171, y: 45 } },
       ],
       assembleSteps: [
-        'Put a loop of {painter’s tape} on the back of the [race bib], the [medal] and each pole, so your elf can wear and hold them.',
+        'Put a loop of {painter’s tape} on the back of the [race bib] and the [medal]. Stick a short strip to the top of each pole, to wrap around your elf’s hand.',
       ],
       playSteps: ['Leave the gear beside a plump pillow tonight. To an elf, that’s a mountain!'],
     },
