@@ -216,15 +216,16 @@ export const FOOD_COMPOSITIONS: Record<string, Composition> = {
   ],
   'bagel-lifeguard': [
     'counter',
-    'butter',
-    ['upturnedBowl', '150,280'],
+    'ice',
+    ['upturnedBowl', '140,280', 0.95],
     [
       'elfSitting',
-      '150,206',
+      '140,208',
       1.08,
-      { arms: 'wave', face: 'smile', wears: [['sunglasses', '0,0']] },
+      { arms: 'wave', face: 'surprised', wears: [['sunglasses', '0,0']] },
     ],
-    ['bagel', '292,278', 1.15],
+    ['bagel', '288,276', 1.3],
+    ['speechFromLeft', '280,72', 1.2, { text: 'TWEET!' }],
   ],
   'tough-nut-to-crack': [
     'table',
@@ -407,12 +408,12 @@ export const FOOD_COMPOSITIONS: Record<string, Composition> = {
   'box-with-no-lid': [
     'kitchen',
     'butter',
-    ['fridge', '330,232'],
-    ['elfLying', '168,282', 1.2, { face: 'puzzled' }],
+    ['fridge', '322,232', 1, { color: 'mint' }],
+    ['elfSitting', '124,282', 1.08, { arms: 'think', face: 'puzzled' }],
     [
       'thought',
-      '220,88',
-      1.3,
+      '274,104',
+      1.25,
       {
         holds: [
           ['egg', '-16,28', 1, { color: 'yellow' }],

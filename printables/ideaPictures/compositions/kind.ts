@@ -211,11 +211,11 @@ export const KIND_COMPOSITIONS: Record<string, Composition> = {
   'tea-for-a-shy-guest': [
     'underTable',
     'mint',
-    ['cloth', '204,264', 1.4, { isFlat: true, color: 'blue' }],
-    ['mouse', '290,258', 1.1],
-    ['elfSitting', '134,262', 1.12, { arms: 'present', face: 'smile' }],
-    ['mug', '224,284', 0.8],
-    ['heart', '262,124'],
+    ['cloth', '204,262', 1.3, { isFlat: true, color: 'white' }],
+    ['mouse', '290,266', 1.1, { rotation: -8 }],
+    ['elfSitting', '140,262', 1.08, { arms: 'wave', face: 'smile' }],
+    ['mug', '226,286', 0.7, { color: 'blue' }],
+    ['heart', '250,112', 1.2],
   ],
   'table-has-cold-feet': [
     'underTable',

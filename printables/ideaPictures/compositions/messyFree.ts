@@ -121,9 +121,10 @@ export const MESSY_FREE_COMPOSITIONS: Record<string, Composition> = {
   ],
   'suspicious-lump': [
     'couch',
-    'ice',
-    ['lumpyBlanket', '204,280', 1, { color: 'blue' }],
-    ['elfLying', '192,176', 1.15, { rotation: 6, face: 'puzzled' }],
+    'mint',
+    ['lumpyBlanket', '200,286', 1, { color: 'blue' }],
+    ['elfLying', '178,190', 1.1, { rotation: 4, face: 'puzzled', wears: [['crown', '0,0']] }],
+    ['speechFromLeft', '280,48', 1.2, { text: 'A PEA?' }],
   ],
   'room-to-grow': [
     'entryway',
@@ -285,10 +286,10 @@ export const MESSY_FREE_COMPOSITIONS: Record<string, Composition> = {
   'photo-finish': [
     'wideFloor',
     'peach',
-    ['finishFlag', '338,186'],
-    ['car', '204,168 296,206 300,268', 1.05, { spin: -7 }],
-    ['elfCrawling', '156,280', 1.1, { face: 'puzzled' }],
-    ['question', '196,70', 1.2],
+    ['finishLine', '276,110'],
+    ['car', '226,152 250,198 272,244 298,290', 0.8],
+    ['elfSitting', '120,276', 1.08, { arms: 'shrug', face: 'puzzled' }],
+    ['question', '196,56', 1.3],
   ],
   'counting-legs': [
     'window',
@@ -303,11 +304,12 @@ export const MESSY_FREE_COMPOSITIONS: Record<string, Composition> = {
     ['note', '280,240', 1.45, { text: '22\nLEGS?', rotation: 5 }],
   ],
   'hiccup-spacing': [
-    'entryway',
+    'wall',
     'mint',
-    ['coat', '300,-92', 1.4, { color: 'gold' }],
-    ['elfHead', '173,196', 1.05, { rotation: 184, face: 'surprised' }],
-    ['speechFromRight', '94,116', 1.15, { text: 'HIC!' }],
+    ['coatRail', '290,26', 0.9],
+    ['coat', '282,22', 0.92, { color: 'blue', rotation: 22 }],
+    ['elfHead', '124,180', 1.1, { rotation: 200, face: 'surprised' }],
+    ['speechFromRight', '98,62', 1.25, { text: 'HIC!' }],
   ],
   'typing-in-mittens': [
     'playroom',

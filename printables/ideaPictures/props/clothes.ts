@@ -42,6 +42,13 @@ function drawShirt(color: ColorRole): Part {
   ];
 }
 
+function drawMitten(color: ColorRole): Part {
+  return [
+    drawBlob('-18,24! -22,10 -38,-4 -34,-17 -21,-11! -16,-34 6,-40 23,-26 18,24!', color),
+    drawBox(-22, 20, 44, 16, 'cream', 5),
+  ];
+}
+
 export const CLOTHES = {
   /** 76 tall, with its toe to the right. */
   sock: (options) => [drawSock(options), drawLines('-14,-15 8,-15|-14,-4 8,-4', 'white')],
@@ -80,10 +87,7 @@ export const CLOTHES = {
     transformPart(drawShirt('yellow'), { x: 42, y: -18, rotation: 34, scale: 0.9 }),
     transformPart(drawSock({ index: 0 }), { y: -32, scale: 0.7, rotation: 10 }),
   ],
-  mitten: ({ color = 'pink' }) => [
-    drawBlob('-18,24! -22,10 -38,-4 -34,-17 -21,-11! -16,-34 6,-40 23,-26 18,24!', color),
-    drawBox(-22, 20, 44, 16, 'cream', 5),
-  ],
+  mitten: ({ color = 'pink' }) => drawMitten(color),
   /** The origin is the middle of the cuff. */
   winterHat: () => drawBobbleHat(createPartContext()),
   /** Hangs from the origin: 220 long, spanning x ±108. */
@@ -140,5 +144,24 @@ export const CLOTHES = {
     drawBox(-9, -14, 18, 50, 'darkRed', 6),
     drawLines('-11,-8 11,4! -11,16! 11,28|11,-8 -11,4! 11,16! -11,28', 'white'),
     drawLines('-16,-40 -11,-36 -6,-40|6,-40 11,-36 16,-40|-3,-30 0,-28 3,-30'),
+  ],
+  /** Swims to the right, spanning x ±70. */
+  sockEel: () => {
+    const body = createTube('-62,-4 -34,10 0,-6 44,4', 20, 30);
+    return [
+      drawShape(body, 'yellow'),
+      drawStripes(body, 4, 'orange'),
+      transformPart(drawBox(-10, -14, 14, 28, 'cream', 3), { x: -63, y: -5, rotation: 38 }),
+      drawOval(42, -6, 8, 9),
+      drawDots('44,-6', 4),
+      drawLines('42,9 49,12 56,10'),
+    ];
+  },
+  /** A mitten with three legs. Its face goes at (0, -10). */
+  mittenOctopus: () => [
+    ['-14,28 -20,48 -38,48', '0,28 0,50 8,60', '14,28 24,46 40,40'].map((spine) =>
+      drawShape(createTube(spine, 14, 9), 'purple'),
+    ),
+    drawMitten('purple'),
   ],
 } satisfies PropCatalog;

@@ -159,4 +159,9 @@ export const COSTUMES = {
     drawSymmetric('0,-54 40,-48! 45,-12! 0,-21'),
     drawLines('-18,-48 -19,-32|0,-50 0,-34|18,-48 19,-32', 'silver'),
   ],
+  hardHat: () => [
+    drawSymmetric('0,-66 32,-55 46,-20! 0,-20!', 'yellow'),
+    drawBox(-8, -70, 16, 46, 'gold', 4),
+    drawBox(-54, -27, 108, 14, 'yellow', 6),
+  ],
 } satisfies PropCatalog;

@@ -125,6 +125,9 @@ export const FURNITURE = {
     drawLines('-110,-26 110,-26|0,-58 0,-26'),
     mirrorPart(drawBox(104, -92, 36, 92, color, 16)),
   ],
-  /** A seat cushion that slopes down to the right. */
-  ramp: () => transformPart(drawBox(-90, -14, 180, 30, 'sky', 12), { rotation: 26 }),
+  /** A seat cushion that slopes down to the right, centered and 280 long. */
+  ramp: () =>
+    transformPart([drawBox(-140, -16, 280, 32, 'snow', 14), drawLines('-126,2 126,2', 'ice')], {
+      rotation: 22,
+    }),
 } satisfies PropCatalog;

@@ -146,12 +146,12 @@ export const HOUSEHOLD = {
     drawBox(-38, -5, 76, 11, 'yellow'),
     transformPart(drawBow('yellow'), { y: 5, scale: 1.4 }),
   ],
-  /** Spans x ±160 and y ±42. */
+  /** Spans x ±186 and y ±50. */
   foilRink: () => [
-    drawPolygon('-136,-42 0,-39 138,-43 164,40 10,43 -164,40', 'silver'),
+    drawPolygon('-150,-50 0,-46 152,-51 186,48 10,51 -186,48', 'snow'),
     drawLines(
-      '-130,22 -90,-22 -56,-4 -84,20 -104,0 -50,-26 -10,-4 -36,24 -50,6 20,-14 110,20',
-      'white',
+      '-156,34 -108,14 -100,-26 -128,-16 -96,32 -48,12 -42,-28 -70,-14 -30,34 30,30',
+      'blue',
     ),
   ],
   /** Spans x ±200 and y ±56. */

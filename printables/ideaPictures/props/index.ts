@@ -16,6 +16,7 @@ import { PRODUCE } from './produce';
 import { SNACKS } from './snacks';
 import { STATIONERY } from './stationery';
 import { TOYS } from './toys';
+import { TRANSPORT } from './transport';
 import type { PropOptions } from './types';
 
 export const PICTURE_PROPS = {
@@ -35,6 +36,7 @@ export const PICTURE_PROPS = {
   ...SNACKS,
   ...STATIONERY,
   ...TOYS,
+  ...TRANSPORT,
 };
 
 export type PropName = keyof typeof PICTURE_PROPS;

@@ -61,13 +61,16 @@ export const PAPER_CRAFTS = {
     drawPolygon('50,0 -50,-24 -32,0', color),
     drawPolygon('50,0 -30,6 -46,18', color),
   ],
-  /** 90 tall. Its hands are at x ±30. */
-  paperDoll: () => [
+  /** An elf without a face, 110 tall. Its hands are at x ±30. */
+  paperDoll: ({ color = 'red' }) => [
     drawPolygon(
-      '-8,-50 -31,-48 -31,-38 -12,-37 -19,-16 -12,-16 -16,0 -4,0 0,-14 4,0 16,0 12,-16 19,-16 12,-37 31,-38 31,-48 8,-50',
+      '-8,-50 -31,-48 -31,-38 -12,-37 -19,-16 -12,-16 -12,-7 -22,-9 -18,0 -4,0 0,-14 4,0 18,0 22,-9 12,-7 12,-16 19,-16 12,-37 31,-38 31,-48 8,-50',
+      color,
     ),
-    drawOval(0, -61, 15, 14),
-    drawPolygon('-15,-68 0,-98 15,-68'),
+    drawPolygon('-28,-76 0,-66 28,-76 18,-58 -18,-58', 'skin'),
+    drawOval(0, -67, 19, 20, 'skin'),
+    drawBlob('-19,-78! -9,-102 8,-111 22,-102! 11,-99! 19,-78! 0,-81', color),
+    drawOval(23, -100, 5, 5, 'yellow'),
   ],
   /** Faces right, 70 long. */
   fish: ({ index, color = getCycleColor(index + 5) }) => [

@@ -2,6 +2,7 @@ import { type ColorRole, createStar, drawShape, type Part, transformPart } from 
 import { drawTreeTier } from '@/printables/parts/outdoors/plants';
 
 import {
+  drawBlob,
   drawBox,
   drawDots,
   drawLines,
@@ -66,4 +67,10 @@ export const PLANTS = {
     drawBox(-50, -72, 100, 18, color, 5),
   ],
   leaf: ({ index }) => drawLeaf(index % 2 === 0 ? 'lime' : 'pine'),
+  /** 110 tall. */
+  seaweed: () =>
+    drawBlob(
+      '-14,0! -30,-30 -24,-54 -32,-80! -10,-56 -8,-28! -4,-60 -8,-86 6,-112! 10,-84 14,-56 8,-24! 20,-44 34,-62! 30,-30 14,0!',
+      'teal',
+    ),
 } satisfies PropCatalog;

@@ -86,11 +86,18 @@ export const SNACKS = {
     const slice = createSymmetricBlob('0,-50 38,-46 53,-26 44,-10! 45,48! 0,49');
     return [drawShape(slice, 'wood'), drawTint(transformCurve(slice, { scale: 0.85 }), 'cream')];
   },
+  /** Striped like a life ring, 88 tall. */
   bagel: () => [
-    drawOval(0, -44, 46, 44, 'tan'),
-    drawOval(0, -44, 14, 13, 'brown'),
+    drawOval(0, -44, 45, 45, 'tan'),
+    [45, 135, 225, 315].map((rotation) =>
+      transformPart(drawBlob('-6,-16! -15,-42.4! 0,-45 15,-42.4! 6,-16!', 'red'), {
+        y: -44,
+        rotation,
+      }),
+    ),
+    drawOval(0, -44, 18, 18, 'sand'),
     drawLines(
-      '-30,-56 -27,-60|-8,-74 -3,-74|22,-66 25,-62|30,-38 29,-33|4,-16 9,-17|-26,-28 -23,-24',
+      '-4,-79 0,-80|2,-70 6,-69|-35,-47 -34,-51|-29,-39 -26,-36|29,-50 32,-47|34,-40 33,-36|-5,-17 -1,-18|2,-9 6,-10',
       'cream',
     ),
   ],
