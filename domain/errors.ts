@@ -28,6 +28,8 @@ export class Rejection extends Error {
   readonly code: ErrorCode;
   readonly status: number;
   readonly fields?: FieldErrors;
+  /** Narrows `code`, for a client that knows the value. */
+  readonly reason?: string;
 
   constructor(code: ErrorCode, message: string, fields?: FieldErrors) {
     super(message);
@@ -35,6 +37,17 @@ export class Rejection extends Error {
     this.code = code;
     this.status = STATUS_BY_CODE[code];
     this.fields = fields;
+  }
+}
+
+export const ACCOUNT_DELETED_REASON = 'account_deleted';
+
+/** Its code is `unauthorized`, so a client that ignores `reason` still ends its session. */
+export class AccountDeletedRejection extends Rejection {
+  override readonly reason = ACCOUNT_DELETED_REASON;
+
+  constructor() {
+    super('unauthorized', 'This account was deleted.');
   }
 }
 

@@ -11,6 +11,8 @@ export type Failure = { message: string; fields?: FieldErrors } & (
   | { kind: 'rateLimited' }
   /** The session token is expired or revoked. */
   | { kind: 'unauthorized' }
+  /** The token's account no longer exists. */
+  | { kind: 'accountDeleted' }
   /** Final: the same request would be rejected again. */
   | { kind: 'rejected'; status: number; code: string }
   /** Device storage could not be written. */

@@ -1,11 +1,11 @@
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
-import { SessionExpiredBanner, SignInForm, WelcomeHero } from '@/modules/account';
+import { SessionEndedBanner, SignInForm, WelcomeHero } from '@/modules/account';
 
 export function WelcomeScreen() {
   return (
     <ScreenFrame>
       <WelcomeHero />
-      <SessionExpiredBanner />
+      <SessionEndedBanner />
       <SignInForm />
     </ScreenFrame>
   );

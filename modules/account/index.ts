@@ -6,7 +6,7 @@ export { ExitSheet } from './ExitSheet';
 export { ForgotPasswordForm } from './ForgotPasswordForm';
 export { FormIntro } from './FormIntro';
 export { ResetPasswordForm } from './ResetPasswordForm';
-export { SessionExpiredBanner } from './SessionExpiredBanner';
+export { SessionEndedBanner } from './SessionEndedBanner';
 export { SignInForm } from './SignInForm';
 export { SignOutSheet } from './SignOutSheet';
 export { SignUpForm } from './SignUpForm';

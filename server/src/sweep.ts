@@ -8,6 +8,7 @@ import { deleteUnclaimedMedia, purgeDeletedMedia } from './media/mediaDeletion';
 export async function sweepExpiredData(context: ServerContext): Promise<void> {
   const { database, mediaStore } = context;
   await database.query('DELETE FROM sessions WHERE expires_at < now()');
+  await database.query('DELETE FROM deleted_account_tokens WHERE expires_at < now()');
   await database.query('DELETE FROM reset_codes WHERE expires_at < now()');
   await database.query('DELETE FROM rate_limits WHERE expire < $1', [Date.now()]);
   await deleteUnclaimedMedia(database);

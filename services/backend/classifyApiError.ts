@@ -1,10 +1,20 @@
-import type { FieldErrors } from '@/domain/errors';
+import { z } from 'zod';
+
+import { ACCOUNT_DELETED_REASON } from '@/domain/errors';
 
 import { UNAUTHORIZED_FAILURE, type Failure } from '../result';
 
-type ApiError = { status: number; code: string; message: string; fields?: FieldErrors };
+export const apiErrorSchema = z.object({
+  code: z.string(),
+  reason: z.string().optional(),
+  message: z.string(),
+  fields: z.record(z.string(), z.string()).optional(),
+});
 
-export function classifyApiError({ status, code, message, fields }: ApiError): Failure {
+type ApiError = z.infer<typeof apiErrorSchema> & { status: number };
+
+export function classifyApiError({ status, code, reason, message, fields }: ApiError): Failure {
+  if (reason === ACCOUNT_DELETED_REASON) return { kind: 'accountDeleted', message };
   if (code === 'unauthorized') return UNAUTHORIZED_FAILURE;
   if (status === 429) return { kind: 'rateLimited', message };
   if (status === 500) return { kind: 'serverError', message };

@@ -2,7 +2,7 @@ import axios, { isAxiosError, type AxiosRequestConfig, type AxiosResponse } from
 import { z } from 'zod';
 
 import { toFailure, toSuccess, type Failure, type Result } from '../result';
-import { classifyApiError } from './classifyApiError';
+import { apiErrorSchema, classifyApiError } from './classifyApiError';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -22,13 +22,7 @@ const TOO_LARGE: Failure = {
   message: 'This is too large to send.',
 };
 
-const errorBodySchema = z.object({
-  error: z.object({
-    code: z.string(),
-    message: z.string(),
-    fields: z.record(z.string(), z.string()).optional(),
-  }),
-});
+const errorBodySchema = z.object({ error: apiErrorSchema });
 
 function classifyErrorResponse({ status, data }: AxiosResponse<unknown>): Failure {
   const body = errorBodySchema.safeParse(data);

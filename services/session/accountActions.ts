@@ -71,7 +71,7 @@ export function createAccountActions(
     /** Deletes unsent operations too, so the caller synchronizes and warns first. */
     signOut: () =>
       runAsUser(async (context) => {
-        const result = await lifecycle.endSession(context);
+        const result = await lifecycle.endSession(context, 'signedOut');
         if (result.ok) void context.backend.logOut();
         return result;
       }),

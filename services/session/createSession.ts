@@ -16,6 +16,7 @@ export function createSession(dependencies: SessionDependencies) {
   return {
     store,
     restoreSession: lifecycle.restoreSession,
+    eraseExpiredSession: lifecycle.eraseExpiredSession,
     ...syncActions,
     ...createAccountActions(dependencies.backend, lifecycle, requests, syncActions.synchronize),
   };

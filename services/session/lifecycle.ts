@@ -18,7 +18,12 @@ import type { Outbox } from '../sync/outbox';
 import type { Replica } from '../sync/replica';
 import { createSynchronizer, type RunTransaction } from '../sync/synchronizer';
 import type { SessionDependencies } from './dependencies';
-import { SIGNED_OUT_STATE, type SessionState, type SessionStore } from './sessionStore';
+import {
+  SIGNED_OUT_STATE,
+  type SessionState,
+  type SessionStore,
+  type SignedOutStatus,
+} from './sessionStore';
 import { deleteUserData, openUserData } from './userData';
 
 export type FamilyContext = ReturnType<typeof createArtworkLoader> & {
@@ -86,19 +91,17 @@ export function createLifecycle(dependencies: SessionDependencies, store: Sessio
     current = context;
   }
 
-  function closeContext(status: 'signedOut' | 'expired'): void {
+  function closeContext(status: SignedOutStatus): void {
     current = null;
     store.setState({ ...SIGNED_OUT_STATE, status });
   }
 
+  const readUser = async () =>
+    parseStoredValue(userSchema, await storage.getItem(CURRENT_USER_KEY));
   const writeUser = (user: User) => storage.setItem(CURRENT_USER_KEY, JSON.stringify(user));
 
   async function openStoredSession(): Promise<void> {
-    const [token, userJson] = await Promise.all([
-      tokenStore.readToken(),
-      storage.getItem(CURRENT_USER_KEY),
-    ]);
-    const storedUser = parseStoredValue(userSchema, userJson);
+    const [token, storedUser] = await Promise.all([tokenStore.readToken(), readUser()]);
     if (token === null) return closeContext(storedUser ? 'expired' : 'signedOut');
 
     const backend = dependencies.backend.authorize(token);
@@ -106,7 +109,11 @@ export function createLifecycle(dependencies: SessionDependencies, store: Sessio
 
     // The iOS keychain outlives a reinstall, so a token can exist without its user.
     const account = await backend.getAccount();
-    if (!account.ok) return closeContext('signedOut');
+    if (!account.ok) {
+      const { kind } = account.failure;
+      if (kind === 'unauthorized' || kind === 'accountDeleted') await tokenStore.clearToken();
+      return closeContext('signedOut');
+    }
     await writeUser(account.value);
     await openContext(account.value, backend);
   }
@@ -123,14 +130,14 @@ export function createLifecycle(dependencies: SessionDependencies, store: Sessio
     }
   }
 
-  async function eraseUser({ user }: SessionContext): Promise<void> {
+  async function eraseUser(user: User, status: SignedOutStatus): Promise<void> {
     await dependencies.deleteUserFiles(user.id);
     try {
       await deleteUserData(storage, user.id);
       await tokenStore.clearToken();
     } finally {
       // Even after a failure, the context's cursor no longer describes what is in storage.
-      closeContext('signedOut');
+      closeContext(status);
     }
   }
 
@@ -180,10 +187,20 @@ export function createLifecycle(dependencies: SessionDependencies, store: Sessio
         closeContext('expired');
       }),
 
-    endSession: (context: SessionContext) => context.runTransaction(() => eraseUser(context)),
+    /** Erases what expireSession kept, for a user who cannot or will not sign in again. */
+    eraseExpiredSession: () =>
+      runWrite(null, async () => {
+        const user = await readUser();
+        if (user) await eraseUser(user, 'signedOut');
+      }),
+
+    endSession: (context: SessionContext, status: 'signedOut' | 'accountDeleted') =>
+      context.runTransaction(() => eraseUser(context.user, status)),
 
     deleteAccount: (context: SessionContext) =>
-      revokeAccess(context, context.backend.deleteAccount, () => eraseUser(context)),
+      revokeAccess(context, context.backend.deleteAccount, () =>
+        eraseUser(context.user, 'signedOut'),
+      ),
 
     exitFamily: (context: SessionContext, request: () => Promise<Result>) =>
       revokeAccess(context, request, () => saveUser(context, { familyId: null })),

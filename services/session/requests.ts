@@ -15,6 +15,7 @@ export type RequestRunner = ReturnType<typeof createRequestRunner>;
 export function createRequestRunner(lifecycle: Lifecycle) {
   async function handleLostAccess(context: SessionContext, failure: Failure): Promise<void> {
     if (failure.kind === 'unauthorized') await lifecycle.expireSession(context);
+    if (failure.kind === 'accountDeleted') await lifecycle.endSession(context, 'accountDeleted');
     if (failure.kind === 'rejected' && failure.code === 'family_not_found') {
       await context.runTransaction(() => context.outbox.appendAlert(REMOVED_ALERT));
       await lifecycle.updateUser(context, { familyId: null });

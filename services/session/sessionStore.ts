@@ -7,9 +7,14 @@ import type { Failure } from '../result';
 import type { AlertEntry, PendingEntry } from '../sync/outbox';
 import type { RemoteActivity } from '../sync/remoteActivity';
 
+/**
+ * `expired` follows a 401, and leaves the user's data and outbox on the device. `accountDeleted`
+ * means that the server reported the account as deleted, and its data has been erased.
+ */
+export type SignedOutStatus = 'signedOut' | 'expired' | 'accountDeleted';
+
 export type SessionState = {
-  /** `expired` is signed out by a 401, with the user's data and outbox still on the device. */
-  status: 'loading' | 'storageError' | 'signedOut' | 'expired' | 'signedIn';
+  status: 'loading' | 'storageError' | 'signedIn' | SignedOutStatus;
   user: User | null;
   /** What screens show: `confirmedData` with `outbox` applied. Null until the first pull. */
   data: FamilyData | null;

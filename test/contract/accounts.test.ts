@@ -30,6 +30,14 @@ describeEachBackend((getBackend) => {
     expect(await unwrapFailure(api.getAccount())).toMatchObject({ kind: 'unauthorized' });
   });
 
+  it('tells another session of a deleted account that it was deleted', async () => {
+    const { api, email, password } = await createUser(getBackend());
+    const { token } = await unwrapValue(getBackend().logIn({ email, password }));
+    await unwrapValue(api.deleteAccount());
+    const failure = await unwrapFailure(getBackend().authorize(token).getAccount());
+    expect(failure).toMatchObject({ kind: 'accountDeleted' });
+  });
+
   it('accepts a password reset request for an unknown address', async () => {
     expect(await getBackend().requestPasswordReset({ email: 'nobody@example.com' })).toEqual({
       ok: true,

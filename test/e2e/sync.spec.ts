@@ -141,6 +141,31 @@ test('unsent edits outlive an expired session, and are sent after signing in aga
     .toMatchObject([{ name: 'Mia' }]);
 });
 
+test('signing out of an expired session cancels its reminders', async ({ page }) => {
+  const parent = await createParent();
+  await openApp(page, { user: parent });
+  await expect.poll(() => listScheduledNotifications(page)).toHaveLength(24);
+  await callApi({ method: 'POST', path: '/auth/logout', token: parent.token });
+  await resumeApp(page);
+
+  await getButton(page, 'Sign out instead').click();
+  await answerSheet(page, 'Sign out?', 'Sign out');
+
+  await expect(page.getByText('Your session has expired')).toBeHidden();
+  await expect.poll(() => listScheduledNotifications(page)).toEqual([]);
+});
+
+test('an account that is deleted on another device is cleared from this one', async ({ page }) => {
+  const parent = await createParent();
+  await queueOfflineEdit(page, parent);
+  await callApi({ method: 'DELETE', path: '/account', token: parent.token });
+  await restoreConnection(page);
+
+  await expect(page.getByText('Your account was deleted')).toBeVisible();
+  await auditScreen(page, 'account-deleted');
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(parent.id);
+});
+
 test('signing out warns of unsent changes and photos, then clears the data and the reminders', async ({
   page,
 }) => {

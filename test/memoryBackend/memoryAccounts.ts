@@ -7,7 +7,12 @@ import {
   resetPasswordSchema,
   signUpSchema,
 } from '@/domain/account';
-import { createFieldRejection, parseInput, Rejection } from '@/domain/errors';
+import {
+  AccountDeletedRejection,
+  createFieldRejection,
+  parseInput,
+  Rejection,
+} from '@/domain/errors';
 import type { User } from '@/domain/records';
 
 type Account = { user: User; password: string; resetCode?: string };
@@ -17,6 +22,7 @@ export type MemoryAccounts = ReturnType<typeof createMemoryAccounts>;
 export function createMemoryAccounts() {
   const accountsByEmail = new Map<string, Account>();
   const usersByToken = new Map<string, User>();
+  const deletedUserIds = new Set<string>();
 
   function issueToken(user: User) {
     const token = randomUUID();
@@ -75,6 +81,7 @@ export function createMemoryAccounts() {
     authenticate(token: string): User {
       const user = usersByToken.get(token);
       if (!user) throw new Rejection('unauthorized', 'Please sign in again.');
+      if (deletedUserIds.has(user.id)) throw new AccountDeletedRejection();
       return user;
     },
 
@@ -83,7 +90,7 @@ export function createMemoryAccounts() {
     },
 
     deleteAccount(user: User) {
-      revokeAllTokens(user);
+      deletedUserIds.add(user.id);
       accountsByEmail.delete(user.email);
     },
 

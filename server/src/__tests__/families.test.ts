@@ -202,6 +202,20 @@ describe('deletion', () => {
     expect(await listTablesContaining(owner.user.email)).toEqual([]);
   });
 
+  test('deleting the last account leaves its id in no table', async () => {
+    await owner.sendRequest('DELETE', '/account');
+    expect(await listTablesContaining(owner.user.id)).toEqual([]);
+  });
+
+  test('a poll of a deleted account gets the usual 401, with a reason', async () => {
+    const { cursor } = await owner.pullChanges();
+    await owner.sendRequest('DELETE', '/account');
+    expect(await owner.pollChanges(cursor)).toMatchObject({
+      status: 401,
+      body: { error: { code: 'unauthorized', reason: 'account_deleted' } },
+    });
+  });
+
   test('deleting a record with the id ".." does not delete the family', async () => {
     const response = await owner.sendRequest('DELETE', `${owner.familyPath}/ideas/..`);
     expect(response.status).toBe(404);

@@ -182,10 +182,12 @@ describe('the sweep', () => {
   test.each([
     ['sessions', `expires_at = now() - interval '1 second'`],
     ['reset_codes', `expires_at = now() - interval '1 second'`],
+    ['deleted_account_tokens', `expires_at = now() - interval '1 second'`],
     ['rate_limits', 'expire = 1'],
   ])('removes %s only once they have expired', async (table, expiryAssignment) => {
     const { user } = await signUpUser(server.url);
     await sendPost('/auth/forgot', { email: user.email });
+    await (await signUpUser(server.url)).sendRequest('DELETE', '/account');
     await server.runSweep();
     expect(await countRows(table)).toBeGreaterThan(0);
 

@@ -6,7 +6,7 @@ import { deleteFamilyRows, deleteMembership } from '../families/membership';
 import { tryLockFamily } from '../families/familyState';
 import { purgeDeletedMedia } from '../media/mediaDeletion';
 import { raiseVersion } from '../sync/versions';
-import type { Session } from './sessions';
+import { saveDeletedAccountTokens, type Session } from './sessions';
 import { lockUser } from './users';
 
 export function updateAccount(
@@ -43,6 +43,7 @@ export async function deleteAccount(context: ServerContext, userId: string): Pro
     if (state?.members.length === 1) await deleteFamilyRows(transaction, state.family.id);
     else if (state) await deleteMembership(transaction, state, userId);
 
+    await saveDeletedAccountTokens(transaction, userId);
     await transaction.query('DELETE FROM users WHERE id = $1', [userId]);
     return familyId;
   });

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { Rejection } from '@/domain/errors';
+import { AccountDeletedRejection, Rejection } from '@/domain/errors';
 
 import type { Queryable } from '../database/database';
 import { hashLookupKey } from '../hashing';
@@ -26,17 +26,36 @@ export async function createSession(database: Queryable, userId: string): Promis
   return token;
 }
 
-export async function findSession(
-  database: Queryable,
-  token: string,
-): Promise<Session | undefined> {
+/** Rejects as unauthorized unless `token` belongs to a current session. */
+export async function readSession(database: Queryable, token: string): Promise<Session> {
+  const tokenHash = hashLookupKey(token);
   const [session] = await database.query<Session>(
     `SELECT token_hash AS "tokenHash", user_id AS "userId", family_id AS "familyId"
      FROM sessions LEFT JOIN memberships USING (user_id)
      WHERE token_hash = $1 AND expires_at > now()`,
-    [hashLookupKey(token)],
+    [tokenHash],
   );
-  return session;
+  if (session) return session;
+
+  const [deletedAccountToken] = await database.query(
+    'SELECT token_hash FROM deleted_account_tokens WHERE token_hash = $1',
+    [tokenHash],
+  );
+  throw deletedAccountToken ? new AccountDeletedRejection() : createUnauthorizedRejection();
+}
+
+/** Call it before deleting the user, which deletes their sessions. */
+export async function saveDeletedAccountTokens(
+  transaction: Queryable,
+  userId: string,
+): Promise<void> {
+  // Truncated, so that a row cannot be matched to a request in a proxy's log.
+  await transaction.query(
+    `INSERT INTO deleted_account_tokens (token_hash, expires_at)
+     SELECT token_hash, date_trunc('day', now()) + make_interval(days => $2)
+     FROM sessions WHERE user_id = $1`,
+    [userId, SESSION_LIFETIME_DAYS],
+  );
 }
 
 /** Also clears a push token that this session registered, so its device gets no more pushes. */

@@ -1,9 +1,9 @@
+import { AccountDeletedRejection } from '@/domain/errors';
 import type { User } from '@/domain/records';
 
 import type { Queryable } from '../database/database';
-import { createUnauthorizedRejection } from './sessions';
 
-/** Rejects as unauthorized if the account has been deleted since the request was authenticated. */
+/** Rejects if the account has been deleted since the request was authenticated. */
 export async function readUser(database: Queryable, userId: string): Promise<User> {
   const [user] = await database.query<User>(
     `SELECT id, email, display_name AS "displayName", family_id AS "familyId",
@@ -12,7 +12,7 @@ export async function readUser(database: Queryable, userId: string): Promise<Use
      WHERE id = $1`,
     [userId],
   );
-  if (!user) throw createUnauthorizedRejection();
+  if (!user) throw new AccountDeletedRejection();
   return user;
 }
 

@@ -1,6 +1,6 @@
 import type { Request, RequestHandler } from 'express';
 
-import { createUnauthorizedRejection, findSession, type Session } from '../accounts/sessions';
+import { createUnauthorizedRejection, readSession, type Session } from '../accounts/sessions';
 import type { Queryable } from '../database/database';
 import { createFamilyNotFoundRejection, type Membership } from '../families/familyState';
 
@@ -13,9 +13,8 @@ export function getBearerToken(request: Request): string | undefined {
 export function requireSession(database: Queryable): RequestHandler {
   return async (request, _response, next) => {
     const token = getBearerToken(request);
-    const session = token && (await findSession(database, token));
-    if (!session) throw createUnauthorizedRejection();
-    sessionsByRequest.set(request, session);
+    if (!token) throw createUnauthorizedRejection();
+    sessionsByRequest.set(request, await readSession(database, token));
     next();
   };
 }

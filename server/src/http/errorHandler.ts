@@ -24,7 +24,7 @@ function toRejection(error: unknown): Rejection {
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error, request, response, _next) => {
-    const { status, code, message, fields } = toRejection(error);
+    const { status, code, reason, message, fields } = toRejection(error);
     if (status >= 500) logger.error({ error, route: request.route?.path }, 'Request failed');
     if (response.headersSent) {
       response.destroy();
@@ -38,7 +38,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
 
     // Many clients report a response that arrives during their upload as a network failure.
     finished(request.resume(), () => {
-      response.status(status).json({ error: { code, message, fields } });
+      response.status(status).json({ error: { code, reason, message, fields } });
     });
   };
 }

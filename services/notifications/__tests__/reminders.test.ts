@@ -90,6 +90,22 @@ describe('scheduled reminders', () => {
     expect(scheduled.size).toBe(3);
   });
 
+  it('are all cancelled when the user signs out of an expired session', async () => {
+    const { backend, session, scheduled, platform } = await setUpDevice();
+    await backend.authorize((await platform.tokenStore.readToken())!).logOut();
+    await session.synchronize();
+    await session.eraseExpiredSession();
+    await waitUntilIdle();
+    expect(scheduled.size).toBe(0);
+  });
+
+  it('are all cancelled when a background refresh finds the account deleted', async () => {
+    const { backend, scheduled, platform, createProcess } = await setUpDevice();
+    await backend.authorize((await platform.tokenStore.readToken())!).deleteAccount();
+    await createProcess('background').refreshInBackground();
+    expect(scheduled.size).toBe(0);
+  });
+
   it('are scheduled once each by overlapping reconciles', async () => {
     const { scheduled, notifications, platform } = await setUpDevice();
     scheduled.clear();

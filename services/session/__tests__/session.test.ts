@@ -1,4 +1,5 @@
 import { buildPlanCreation } from '@/test/support/inputs';
+import { createMemoryDevice } from '@/test/support/memoryDevice';
 import { createSignedInDevice } from '@/test/support/signedInDevice';
 
 let backend, device, session, login, addCoParent;
@@ -36,6 +37,36 @@ describe('after a 401 with an unsent edit', () => {
     await session.synchronize();
     expect(session.store.getState().data.dayPlans).toEqual([]);
   });
+
+  it('erases the data when the user signs out instead', async () => {
+    await session.eraseExpiredSession();
+    expect([session.store.getState().status, device.entries.size]).toEqual(['signedOut', 0]);
+  });
+});
+
+describe('after the account is deleted on another device', () => {
+  beforeEach(async () => {
+    await queueOfflineEdit(session);
+    const otherSession = await createMemoryDevice().launchSession(backend);
+    await otherSession.signIn(login);
+    await otherSession.deleteAccount();
+    await session.synchronize();
+  });
+
+  it('leaves nothing in storage', () => {
+    expect([device.entries.size, device.getToken()]).toEqual([0, undefined]);
+  });
+
+  it('reports the deletion, not an expired session', () => {
+    expect(session.store.getState().status).toBe('accountDeleted');
+  });
+});
+
+it('clears a revoked token that outlived a reinstall', async () => {
+  await backend.authorize(device.getToken()).logOut();
+  device.entries.clear();
+  await device.launchSession(backend);
+  expect(device.getToken()).toBeUndefined();
 });
 
 it('leaves nothing in storage after signing out', async () => {
