@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { RECORD_KINDS } from './familyData';
-import { dayPlanSchema, familySchema, memberSchema, RECORD_SCHEMAS } from './records';
+import { findById, RECORD_KINDS, type Delta } from './familyData';
+import { dayPlanSchema, familySchema, memberSchema, RECORD_SCHEMAS, type DayPlan } from './records';
 
 export const changesSchema = z.object({
   cursor: z.string(),
@@ -25,5 +25,16 @@ export type Changes = z.infer<typeof changesSchema>;
 export const writeResponseSchema = changesSchema.extend({
   /** A plan that the write replaced although its author had not seen it. */
   displacedPlan: dayPlanSchema.optional(),
+  /** See listPreviousPlans. Absent when the request is a repeat. */
+  previousPlans: z.array(dayPlanSchema).optional(),
 });
 export type WriteResponse = z.infer<typeof writeResponseSchema>;
+
+/**
+ * Returns those of `plans` that `delta` changes or deletes and whose last author is not `userId`.
+ * `records` names only the latest author, so these tell a client whose edit it has written over.
+ */
+export function listPreviousPlans(plans: DayPlan[], delta: Delta, userId: string): DayPlan[] {
+  const written = [...(delta.records?.dayPlans ?? []), ...(delta.deleted ?? [])];
+  return plans.filter((plan) => plan.updatedBy !== userId && findById(written, plan.id));
+}

@@ -90,9 +90,11 @@ export const setPropReady = defineOperation({
     const plan = requireRecord(context.data, 'dayPlans', id);
     const target = plan.props.find((prop) => isSameProp(prop.name, name));
     if (!target) throw new Rejection('not_found', 'This prop is no longer on that day’s list.');
+    if (target.ready === ready) return {};
 
     const props = plan.props.map((prop) => (prop === target ? { ...prop, ready } : prop));
-    return { ...changePlan(context, plan, { props }), announcedDates: [] };
+    // Not changePlan: a tick is never announced, so `updatedBy` must keep naming the last editor.
+    return { records: { dayPlans: [{ ...plan, props, revision: plan.revision + 1 }] } };
   },
 });
 

@@ -1,6 +1,6 @@
 import isDeepEqual from 'fast-deep-equal';
 
-import type { Changes } from '@/domain/changes';
+import type { WriteResponse } from '@/domain/changes';
 import type { CalendarDate } from '@/domain/dates';
 import { findById, type FamilyData } from '@/domain/familyData';
 import { getPlanContent } from '@/domain/plans';
@@ -24,10 +24,10 @@ function getAnnouncedFields(plan: DayPlan | undefined) {
 /** Returns null if no member other than `userId` changed a day or joined. */
 export function findRemoteActivity(
   previous: FamilyData,
-  { records, deleted }: Changes,
+  { records, deleted, previousPlans = [] }: WriteResponse,
   userId: string,
 ): RemoteActivity | null {
-  const edits = records.dayPlans
+  const edits = [...previousPlans, ...records.dayPlans]
     .filter((plan) => {
       const previousPlan = findById(previous.dayPlans, plan.id);
       return !isDeepEqual(getAnnouncedFields(plan), getAnnouncedFields(previousPlan));

@@ -64,7 +64,7 @@ export async function openReplica({ userId, familyId, recordStorage, outbox }: R
     return toSuccess({ before, after: data });
   }
 
-  async function storeChanges(changes: Changes): Promise<void> {
+  async function storeChanges(changes: Changes | WriteResponse): Promise<void> {
     // The server answers a cursor with everything only if it never issued that cursor.
     if (changes.full && cursor !== null) await outbox.appendAlert(RESTORED_ALERT);
 

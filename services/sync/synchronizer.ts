@@ -26,8 +26,8 @@ export function createSynchronizer({ replica, backend, runTransaction }: Synchro
   const cycleMutex = new Mutex();
   const serverErrorCounts = new Map<string, number>();
   let nextCycle: Promise<Result> | null = null;
-  // Set at launch and after a failed request. A write's response names only a plan's last author,
-  // so another member's earlier change to the same plan is announced only if it is pulled first.
+  // Set at launch and after a failed request. Pulling first shows the other members' changes even
+  // while the server fails or limits this user's writes.
   let isReplicaStale = true;
 
   async function pullChanges(): Promise<Result> {

@@ -73,6 +73,21 @@ describeEachBackend((getBackend) => {
     expect(displacedPlan).toMatchObject({ spotTitle: 'Zipline' });
   });
 
+  it('returns another member’s plan as it was before a write changed it', async () => {
+    const creation = buildPlanCreation();
+    await owner.sendOperation(creation);
+    const member = await owner.addMember();
+    const { previousPlans } = await unwrapValue(
+      member.api.sendOperation({
+        familyId: owner.family.id,
+        operationId: randomUUID(),
+        operation: { type: 'updateDayPlan', input: { id: creation.input.id, spotTitle: 'Nap' } },
+        cursor: owner.initialCursor,
+      }),
+    );
+    expect(previousPlans).toMatchObject([{ spotTitle: 'Zipline', updatedBy: owner.id }]);
+  });
+
   it.each([
     ['name', { name: '   ' }],
     ['name', { name: 'x'.repeat(31) }],

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Changes, WriteResponse } from '@/domain/changes';
+import { listPreviousPlans, type Changes, type WriteResponse } from '@/domain/changes';
 import { Rejection } from '@/domain/errors';
 import { applyDelta, createFamilyData, RECORD_KINDS, type Delta } from '@/domain/familyData';
 import {
@@ -87,10 +87,12 @@ export function createMemoryFamily(family: Family, founder: Member) {
       { operationId, operation, cursor }: OperationRequest,
       userId: string,
     ): WriteResponse {
+      const plans = receipts.has(operationId) ? undefined : data.dayPlans;
       const outcome = receipts.get(operationId) ?? executeOperation(operation, userId);
       receipts.set(operationId, outcome);
       if (outcome instanceof Rejection) throw outcome;
-      return { ...getChanges(cursor), displacedPlan: outcome.displacedPlan };
+      const previousPlans = plans && listPreviousPlans(plans, outcome, userId);
+      return { ...getChanges(cursor), displacedPlan: outcome.displacedPlan, previousPlans };
     },
 
     addMedia(mediaId: string, userId: string) {

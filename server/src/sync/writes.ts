@@ -1,7 +1,8 @@
-import type { WriteResponse } from '@/domain/changes';
+import { listPreviousPlans, type WriteResponse } from '@/domain/changes';
 import { Rejection } from '@/domain/errors';
 import type { Effect, OperationContext, ParsedOperation } from '@/domain/operations';
 import { createPlanPush } from '@/domain/push';
+import type { DayPlan } from '@/domain/records';
 
 import type { ServerContext } from '../context';
 import type { Queryable } from '../database/database';
@@ -22,7 +23,7 @@ type Write = {
 };
 
 /** `effect` is empty if the operation was rejected, or had been applied by an earlier request. */
-type Outcome = { receipt: Receipt; effect: Effect };
+type Outcome = { receipt: Receipt; effect: Effect; previousPlans?: DayPlan[] };
 
 function computeEffect(operation: ParsedOperation, context: OperationContext): Effect | Rejection {
   try {
@@ -48,7 +49,11 @@ async function applyOperation(
     return { receipt: { ...receipt, rejection: { code, message, fields } }, effect: {} };
   }
   await writeEffect(transaction, state, context.data, result);
-  return { receipt: { ...receipt, displacedPlan: result.displacedPlan ?? null }, effect: result };
+  return {
+    receipt: { ...receipt, displacedPlan: result.displacedPlan ?? null },
+    effect: result,
+    previousPlans: listPreviousPlans(context.data.dayPlans, result, context.userId),
+  };
 }
 
 async function applyOperationOnce(
@@ -71,7 +76,7 @@ export async function executeWrite(context: ServerContext, write: Write): Promis
   const { familyId } = membership;
 
   const result = await context.database.runTransaction(async (transaction) => {
-    const { receipt, effect } = await applyOperationOnce(transaction, write);
+    const { receipt, effect, previousPlans } = await applyOperationOnce(transaction, write);
     if (receipt.rejection) {
       // Returned instead of thrown, so that its receipt is committed.
       const { code, message, fields } = receipt.rejection;
@@ -83,14 +88,15 @@ export async function executeWrite(context: ServerContext, write: Write): Promis
         : await findCursorVersion(transaction, familyId, cursor);
     const state = await readFamily(transaction, membership);
     const changes = await readChanges(transaction, state, baseVersion);
-    return { changes, receipt, effect, author: state.caller };
+    const displacedPlan = receipt.displacedPlan ?? undefined;
+    return { response: { ...changes, displacedPlan, previousPlans }, effect, author: state.caller };
   });
   if (result instanceof Rejection) throw result;
 
-  const { changes, receipt, effect, author } = result;
+  const { response, effect, author } = result;
   if (effect.announcedDates?.length) {
     context.sendPush(familyId, createPlanPush(author, effect.announcedDates));
   }
   if (listDeletedIds(effect, 'photos').length > 0) await purgeDeletedMedia(context, familyId);
-  return { ...changes, displacedPlan: receipt.displacedPlan ?? undefined };
+  return response;
 }

@@ -139,6 +139,13 @@ describe('a failing disk', () => {
 });
 
 describe('with a co-parent', () => {
+  /** A plan of Alex's that both members have synced. */
+  async function createSharedPlan() {
+    const creation = buildPlanCreation({ props: [{ name: 'Tape', ready: false }] });
+    await saveAndSync(session, creation);
+    return { id: creation.input.id, coParent: (await addCoParent()).session };
+  }
+
   it('names who changed which day', async () => {
     await saveAndSync((await addCoParent()).session, buildPlanCreation());
     await session.synchronize();
@@ -148,17 +155,44 @@ describe('with a co-parent', () => {
   });
 
   it('names who changed a day that this user also edited offline', async () => {
-    const creation = buildPlanCreation();
-    const { id } = creation.input;
-    await saveAndSync(session, creation);
-    const coParent = await addCoParent();
+    const { id, coParent } = await createSharedPlan();
     backend.switches.isOffline = true;
     await saveAndSync(session, { type: 'updateDayPlan', input: { id, elfNote: 'Whee!' } });
     backend.switches.isOffline = false;
-    await saveAndSync(coParent.session, { type: 'updateDayPlan', input: { id, location: 'Hall' } });
+    await saveAndSync(coParent, { type: 'updateDayPlan', input: { id, location: 'Hall' } });
     await session.synchronize();
     expect(session.store.getState().remoteActivity.planChanges).toMatchObject([
       { author: { displayName: 'Sam' }, dates: ['2027-12-05'] },
+    ]);
+  });
+
+  it.each([
+    ['an edit', 'updateDayPlan', { spotTitle: 'Snow angel' }],
+    ['a tick', 'setPropReady', { name: 'Tape', ready: true }],
+    ['a deletion', 'deleteDayPlan', {}],
+  ])('names who changed a day just before %s by this user', async (_description, type, fields) => {
+    const { id, coParent } = await createSharedPlan();
+    await saveAndSync(coParent, { type: 'updateDayPlan', input: { id, spotTitle: 'Sock nap' } });
+    await saveAndSync(session, { type, input: { id, ...fields } });
+    expect(session.store.getState().remoteActivity.planChanges).toMatchObject([
+      { author: { displayName: 'Sam' }, dates: ['2027-12-05'] },
+    ]);
+  });
+
+  it('does not announce an edit that the next editor had already seen', async () => {
+    const { id, coParent } = await createSharedPlan();
+    await saveAndSync(coParent, { type: 'updateDayPlan', input: { id, spotTitle: 'Sock nap' } });
+    expect(coParent.store.getState().remoteActivity).toBeNull();
+  });
+
+  it('names the author of an edit, not a member who ticked a prop after it', async () => {
+    const { id, coParent } = await createSharedPlan();
+    const thirdMember = (await addCoParent()).session;
+    await saveAndSync(session, { type: 'updateDayPlan', input: { id, spotTitle: 'Sock nap' } });
+    await saveAndSync(coParent, { type: 'setPropReady', input: { id, name: 'Tape', ready: true } });
+    await thirdMember.synchronize();
+    expect(thirdMember.store.getState().remoteActivity.planChanges).toMatchObject([
+      { author: { displayName: 'Alex' } },
     ]);
   });
 
@@ -171,15 +205,10 @@ describe('with a co-parent', () => {
   });
 
   it('does not announce a ticked prop', async () => {
-    const creation = buildPlanCreation({ props: [{ name: 'Tape', ready: false }] });
-    await saveAndSync(session, creation);
-    const coParent = await addCoParent();
-    await saveAndSync(session, {
-      type: 'setPropReady',
-      input: { id: creation.input.id, name: 'Tape', ready: true },
-    });
-    await coParent.session.synchronize();
-    expect(coParent.session.store.getState().remoteActivity).toBeNull();
+    const { id, coParent } = await createSharedPlan();
+    await saveAndSync(session, { type: 'setPropReady', input: { id, name: 'Tape', ready: true } });
+    await coParent.synchronize();
+    expect(coParent.store.getState().remoteActivity).toBeNull();
   });
 
   it('fetches the artwork of their saved item for offline use', async () => {
