@@ -7,6 +7,7 @@ import {
   getPhotoDirectory,
   listCacheDirectories,
 } from './directories';
+import { getImageFormat } from './imageFormats';
 import type { FileStore } from './platform';
 
 function getPhotoFile(name: string): File {
@@ -46,7 +47,7 @@ export function createFileStore(): FileStore {
       const file = getPhotoFile(name);
       // React Native would report a missing multipart file as a network failure.
       if (!file.exists) throw new Error(`Photo file "${name}" does not exist.`);
-      return { uri: file.uri, name, type: 'image/jpeg' };
+      return { uri: file.uri, name, type: getImageFormat(name).mimeType };
     },
 
     async deletePhoto(name) {

@@ -13,7 +13,7 @@ function getSaveFormat(sourceUri: string): SaveFormat {
   return Platform.OS === 'android' && mayHaveAlpha ? SaveFormat.WEBP : SaveFormat.JPEG;
 }
 
-async function encodeJpeg(
+async function encodeImage(
   sourceUri: string,
   { maxEdge, quality }: JpegOptions,
 ): Promise<EncodedImage> {
@@ -46,6 +46,6 @@ export function createImageEncoder(): ImageEncoder {
   const mutex = new Mutex();
 
   return {
-    encodeJpeg: (sourceUri, options) => mutex.runExclusive(() => encodeJpeg(sourceUri, options)),
+    encodeImage: (sourceUri, options) => mutex.runExclusive(() => encodeImage(sourceUri, options)),
   };
 }

@@ -54,7 +54,7 @@ type DownloadRequest = {
 };
 
 /**
- * Photos are durable JPEG files that await upload. Persist their names, never their URIs:
+ * Photos are durable image files that await upload. Persist their names, never their URIs:
  * the iOS documents path changes with every app update.
  */
 export type FileStore = {
@@ -107,7 +107,7 @@ export type ImageEncoder = {
    * time to bound memory. Rejects when the source cannot be decoded. On Android, a source that may
    * be transparent is written as WebP instead.
    */
-  encodeJpeg(sourceUri: string, options: JpegOptions): Promise<EncodedImage>;
+  encodeImage(sourceUri: string, options: JpegOptions): Promise<EncodedImage>;
 };
 
 export type Coordinates = { lat: number; lng: number };
@@ -141,7 +141,7 @@ export type HtmlViewProps = { html: string; accessibilityLabel: string };
 /** A call resolves when it is cancelled, and is ignored while the share sheet is open. */
 export type Sharing = {
   shareText(text: string): Promise<void>;
-  /** `uri` names a local JPEG: from FileStore. */
+  /** `uri` names a local file from FileStore. */
   shareImage(uri: string): Promise<void>;
   sharePdf(pdf: PdfFile): Promise<void>;
 };

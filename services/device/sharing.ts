@@ -2,6 +2,7 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 import { createDialogGuard } from './dialogGuard';
+import { getImageFormat } from './imageFormats';
 import type { Sharing } from './platform';
 
 export function createSharing(): Sharing {
@@ -13,8 +14,11 @@ export function createSharing(): Sharing {
       await runUnlessOpen(() => Share.share({ message: text }));
     },
 
+    // Only iOS reads `UTI`, and every image there is a JPEG.
     shareImage: (uri) =>
-      runUnlessOpen(() => shareAsync(uri, { mimeType: 'image/jpeg', UTI: 'public.jpeg' })),
+      runUnlessOpen(() =>
+        shareAsync(uri, { mimeType: getImageFormat(uri).mimeType, UTI: 'public.jpeg' }),
+      ),
 
     sharePdf: ({ uri }) =>
       runUnlessOpen(() => shareAsync(uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' })),

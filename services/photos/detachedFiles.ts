@@ -14,7 +14,9 @@ export function createDetachedFiles(dependencies: PhotoDependencies, store: Phot
 
   async function discardDetachedFile(fileName: string): Promise<void> {
     const { id, ...owner } = parseFileName(fileName);
-    await createUploadJournal(dependencies, owner).removeEntry(id);
+    const journal = createUploadJournal(dependencies, owner);
+    await journal.loadEntries();
+    await journal.removeEntry(id);
     await loadDetachedFiles(owner.userId);
   }
 

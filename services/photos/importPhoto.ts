@@ -35,7 +35,7 @@ export async function importPhoto(
   const instant = capturedAt ? dayjs(`${capturedAt.date}T${capturedAt.time}`).toDate() : new Date();
   const savesLocation = isJustTaken && preferences.store.getState().savesPhotoLocation;
   const [image, coordinates] = await Promise.all([
-    imageEncoder.encodeJpeg(uri, PHOTO_JPEG_OPTIONS).catch(() => null),
+    imageEncoder.encodeImage(uri, PHOTO_JPEG_OPTIONS).catch(() => null),
     savesLocation ? location.getCoordinates() : null,
   ]);
   if (!image) return toFailure(UNDECODABLE_FAILURE);

@@ -1,6 +1,7 @@
 import type { Photo } from '@/domain/records';
 import type { PrintablePhoto } from '@/printables/documents';
 
+import { getImageFormat, JPEG_FORMAT } from '../device/imageFormats';
 import type { EncodedImage } from '../device/platform';
 import { toFailure, toSuccess, UNAUTHORIZED_FAILURE, type Failure, type Result } from '../result';
 import type { PhotoDependencies } from './dependencies';
@@ -40,12 +41,15 @@ export function createPhotoFiles({ session, platform }: PhotoDependencies, store
 
   /** A temporary copy of the queued file, or else of the server's. */
   async function getLocalPhotoUri(photo: Photo): Promise<Result<string>> {
-    const fileName = `Photo-${photo.takenOn}-${photo.mediaId.slice(0, 8)}.jpg`;
-    const localPhoto = store.getState().localPhotos.get(photo.id);
-    // The copy fails if the upload has just finished, and then the server has the file.
-    const copyUri =
-      localPhoto && (await files.copyPhoto(localPhoto.fileName, fileName).catch(() => null));
-    return copyUri ? toSuccess(copyUri) : downloadPhoto(photo, photo.mediaUrl, fileName);
+    const baseName = `Photo-${photo.takenOn}-${photo.mediaId.slice(0, 8)}`;
+    const queuedName = store.getState().localPhotos.get(photo.id)?.fileName;
+    if (queuedName) {
+      const copyName = baseName + getImageFormat(queuedName).extension;
+      // The copy fails if the upload has just finished, and then the server has the file.
+      const copyUri = await files.copyPhoto(queuedName, copyName).catch(() => null);
+      if (copyUri) return toSuccess(copyUri);
+    }
+    return downloadPhoto(photo, photo.mediaUrl, baseName + JPEG_FORMAT.extension);
   }
 
   /** Saves most of the download and all of the decoding. Null if the server can't provide it. */
@@ -69,7 +73,7 @@ export function createPhotoFiles({ session, platform }: PhotoDependencies, store
     options = PHOTO_JPEG_OPTIONS,
   ): Promise<Result<PrintablePhoto>> {
     async function inlineImage({ uri, width, height }: EncodedImage) {
-      const dataUri = `data:image/jpeg;base64,${await files.readBase64(uri)}`;
+      const dataUri = `data:${getImageFormat(uri).mimeType};base64,${await files.readBase64(uri)}`;
       return toSuccess({ dataUri, width, height, note: photo.note });
     }
 
@@ -78,7 +82,9 @@ export function createPhotoFiles({ session, platform }: PhotoDependencies, store
       if (downsized) return await inlineImage(downsized);
       // Also works offline, from the queued file or the image cache.
       const file = await getLocalPhotoUri(photo);
-      return file.ok ? await inlineImage(await imageEncoder.encodeJpeg(file.value, options)) : file;
+      return file.ok
+        ? await inlineImage(await imageEncoder.encodeImage(file.value, options))
+        : file;
     } catch {
       return toFailure(UNDECODABLE_FAILURE);
     }
@@ -89,7 +95,6 @@ export function createPhotoFiles({ session, platform }: PhotoDependencies, store
   }
 
   return {
-    getLocalPhotoUri,
     loadPrintablePhoto,
     async sharePhoto(photo: Photo): Promise<Result> {
       const file = await getLocalPhotoUri(photo);

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { toCalendarDate } from '@/domain/dates';
 
+import { getImageFormat, JPEG_FORMAT } from '../device/imageFormats';
 import type { FileStore } from '../device/platform';
 import { getUserPrefix } from '../storage/keys';
 import { listKeys, parseStoredValue, readEntries } from '../storage/keyValueStorage';
@@ -45,10 +46,8 @@ export type UploadEntry = z.infer<typeof entrySchema>;
 export type UploadStatus = UploadEntry['status'];
 export type UploadJournal = ReturnType<typeof createUploadJournal>;
 
-const FILE_EXTENSION = '.jpg';
-
 export function parseFileName(fileName: string): PhotoOwner & { id: string } {
-  const [userId = '', familyId = '', id = ''] = fileName.replace(FILE_EXTENSION, '').split('_');
+  const [userId = '', familyId = '', id = ''] = fileName.split(/[_.]/);
   return { userId, familyId, id };
 }
 
@@ -72,16 +71,18 @@ export function createUploadJournal(
   // Not under the family's prefix, whose keys are deleted on leaving: the user may rejoin.
   const keyPrefix = `${getUserPrefix(userId)}uploads/${familyId}/`;
   const entries = new Map<string, UploadEntry>();
-  const getFileName = (id: string) => [userId, familyId, id].join('_') + FILE_EXTENSION;
+  const extensionsById = new Map<string, string>();
+  const getFileName = (id: string) =>
+    [userId, familyId, id].join('_') + (extensionsById.get(id) ?? JPEG_FORMAT.extension);
 
   async function loadEntries(): Promise<void> {
-    const fileIds = (await listUserFiles(files, userId))
-      .map(parseFileName)
-      .filter((file) => file.familyId === familyId)
-      .map(({ id }) => id);
-    // These defaults remain only for a file whose entry is unreadable.
-    for (const id of fileIds)
-      entries.set(id, createEntry(id, { takenOn: toCalendarDate(new Date()) }));
+    for (const fileName of await listUserFiles(files, userId)) {
+      const file = parseFileName(fileName);
+      if (file.familyId !== familyId) continue;
+      extensionsById.set(file.id, getImageFormat(fileName).extension);
+      // This default remains only for a file whose entry is unreadable.
+      entries.set(file.id, createEntry(file.id, { takenOn: toCalendarDate(new Date()) }));
+    }
 
     for (const [key, json] of await readEntries(storage, await listKeys(storage, keyPrefix))) {
       const entry = parseStoredValue(entrySchema, json);
@@ -104,6 +105,7 @@ export function createUploadJournal(
     /** Moves the temporary file at `sourceUri` into durable storage. */
     async addEntry(id: string, sourceUri: string, draft: PhotoDraft): Promise<UploadEntry> {
       const entry = createEntry(id, draft);
+      extensionsById.set(id, getImageFormat(sourceUri).extension);
       await storage.setItem(keyPrefix + id, JSON.stringify(entry));
       await files.importPhoto(sourceUri, getFileName(id));
       entries.set(id, entry);

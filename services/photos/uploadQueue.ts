@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import { MAX_PHOTO_BYTES } from '@/domain/limits';
 import { getMediaUrls } from '@/domain/media';
 
+import { getImageFormat, JPEG_FORMAT } from '../device/imageFormats';
 import { createId } from '../ids';
 import { toFailure, toSuccess, UNAUTHORIZED_FAILURE, type Failure, type Result } from '../result';
 import type { PhotoDependencies } from './dependencies';
@@ -79,7 +80,11 @@ export function createUploadQueue(
 
   async function removeUploadedFile(id: string): Promise<void> {
     const { mediaUrl, thumbUrl } = getMediaUrls(id);
-    await platform.files.cachePhoto(journal.getFileName(id), [mediaUrl, thumbUrl]);
+    const fileName = journal.getFileName(id);
+    // Sharing and printing take a cached picture for the server's flattened JPEG.
+    if (getImageFormat(fileName) === JPEG_FORMAT) {
+      await platform.files.cachePhoto(fileName, [mediaUrl, thumbUrl]);
+    }
     await journal.removeEntry(id);
   }
 

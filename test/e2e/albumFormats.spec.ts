@@ -99,6 +99,17 @@ test('a truncated file is explained, and the rest of its batch is added', async 
   await expect(getTiles(page, 'Uploaded')).toHaveCount(1);
 });
 
+test('a JPEG that lacks its second half is explained', async ({ page }) => {
+  const file = await toFile(createImage(1600, 1200));
+  await openEmptyAlbum(page);
+
+  await addPhotos(page, 'Library', [
+    { ...file, buffer: file.buffer.subarray(0, file.buffer.length / 2) },
+  ]);
+
+  await expect(page.getByRole('dialog')).toContainText('The file is damaged');
+});
+
 test('a file’s GPS position reaches neither a share nor the server', async ({ page }) => {
   const gpsTags = {
     GPSLatitudeRef: 'N',

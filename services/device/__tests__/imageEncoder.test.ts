@@ -9,7 +9,7 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 
 const encoder = createImageEncoder();
-const encodeSource = () => encoder.encodeJpeg('file:///a.heic', { maxEdge: 2048, quality: 0.8 });
+const encodeSource = () => encoder.encodeImage('file:///a.heic', { maxEdge: 2048, quality: 0.8 });
 
 function mockSource(width, height) {
   const image = {
@@ -46,7 +46,7 @@ test('a small image is re-encoded without being enlarged', async () => {
 
 test('a PNG keeps its transparency on Android, where JPEG would turn it black', async () => {
   const { image } = mockSource(40, 30);
-  await encoder.encodeJpeg('file:///a.PNG', { maxEdge: 2048, quality: 0.8 });
+  await encoder.encodeImage('file:///a.PNG', { maxEdge: 2048, quality: 0.8 });
   const format = Platform.OS === 'android' ? 'webp' : 'jpeg';
   expect(image.saveAsync).toHaveBeenCalledWith({ format, compress: 0.8 });
 });

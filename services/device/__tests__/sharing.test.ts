@@ -23,6 +23,11 @@ test('an image is shared as a JPEG', async () => {
   });
 });
 
+test('a WebP is shared under its own media type', async () => {
+  await sharing.shareImage('file:///a.webp');
+  expect(jest.mocked(shareAsync).mock.lastCall[1].mimeType).toBe('image/webp');
+});
+
 test('a document is shared as a PDF', async () => {
   await sharing.sharePdf({ uri: 'file:///a.pdf', fileName: 'a.pdf' });
   expect(shareAsync).toHaveBeenCalledWith('file:///a.pdf', {

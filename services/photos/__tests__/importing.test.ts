@@ -78,7 +78,7 @@ test('progress counts each photo of a batch, and then ends', async () => {
 test('an undecodable file is reported and does not stop the others', async () => {
   const app = await launchPhotoApp();
   app.platform.photoPicker.pickPhotos.mockResolvedValue([PICKED_PHOTO, PICKED_PHOTO]);
-  app.platform.imageEncoder.encodeJpeg.mockRejectedValueOnce(new Error('Cannot decode'));
+  app.platform.imageEncoder.encodeImage.mockRejectedValueOnce(new Error('Cannot decode'));
 
   await app.photos.addPhotos('library', {});
 
@@ -166,8 +166,9 @@ test('a queued photo is shared from its file, without a download', async () => {
 
   await unwrapValue(app.photos.sharePhoto(app.getData().photos[0]!));
 
+  const { id, fileName } = app.listLocalPhotos()[0]!;
   expect(app.platform.sharing.shareImage).toHaveBeenCalledWith(
-    `file:///${app.listLocalPhotos()[0]!.fileName}`,
+    `file:///${fileName}/copy/Photo-2027-12-10-${id.slice(0, 8)}.jpg`,
   );
 });
 

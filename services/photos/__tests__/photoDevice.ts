@@ -38,7 +38,7 @@ function createMemoryFileStore(fileSizes: Map<string, number>, onStep?: StepHook
     listPhotos: async () => [...fileSizes.keys()],
     getPhotoSize: jest.fn(async (name: string) => fileSizes.get(name) ?? null),
     getPhotoUri: requireUri,
-    copyPhoto: async (name) => requireUri(name),
+    copyPhoto: async (name, fileName) => `${requireUri(name)}/copy/${fileName}`,
     createUploadPart: async (name) => ({ uri: requireUri(name), name, type: 'image/jpeg' }),
     downloadFile: jest.fn(async () => 'file:///download.jpg'),
     readBase64: async () => '',
@@ -58,7 +58,7 @@ function createFakePlatform(fileSizes: Map<string, number>, onStep?: StepHook) {
       getPendingPhotos: jest.fn(async (): Promise<PickedPhoto[]> => []),
     },
     imageEncoder: {
-      encodeJpeg: jest.fn(async (uri: string) => ({ uri, width: 2048, height: 1536 })),
+      encodeImage: jest.fn(async (uri: string) => ({ uri, width: 2048, height: 1536 })),
     },
     location: {
       requestPermission: granted,

@@ -24,5 +24,5 @@ it('downloads a photo for printing in the requested size', async () => {
 it('downsizes the cached photo on the device when that download fails', async () => {
   platform.files.downloadFile.mockRejectedValueOnce(new Error('Network request failed'));
   await unwrapValue(photos.loadPrintablePhoto(photo, options));
-  expect(platform.imageEncoder.encodeJpeg).toHaveBeenCalledWith('file:///download.jpg', options);
+  expect(platform.imageEncoder.encodeImage).toHaveBeenCalledWith('file:///download.jpg', options);
 });
