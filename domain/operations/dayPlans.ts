@@ -3,10 +3,11 @@ import { z } from 'zod';
 import { PLAN_STATUSES } from '../enums';
 import { createFieldRejection, Rejection } from '../errors';
 import { findById, findPlanOnDate } from '../familyData';
-import { idSchema, timestampSchema } from '../fields';
+import { dateSchema, idSchema, timestampSchema } from '../fields';
 import { planFields, propNameSchema, TOO_MANY_PROPS } from '../inputs';
 import { MAX_COUNT } from '../limits';
 import { deduplicateProps, getPlanContent, isSameProp } from '../plans';
+import { getDayStatus } from '../status';
 import { defineOperation, type Effect, type OperationContext, type Scope } from './definition';
 import { requireRecord } from './guards';
 import { assertInSeason, changePlan, insertPlan, newPlanSchema, removePlan } from './planChanges';
@@ -16,6 +17,8 @@ import { assertInSeason, changePlan, insertPlan, newPlanSchema, removePlan } fro
 const planCreationSchema = newPlanSchema.extend({
   /** The plan that the user saw on that date and chose to replace. */
   replacesId: idSchema.nullable().default(null),
+  /** The client's date, which decides whether a set day has become done. */
+  today: dateSchema.optional(),
 });
 type PlanCreation = z.output<typeof planCreationSchema>;
 
@@ -26,7 +29,10 @@ function createPlan(creation: PlanCreation, context: OperationContext): Effect {
     const props = deduplicateProps(creation.props);
     return changePlan(context, current, { ...getPlanContent(creation), props });
   }
-  const effect = insertPlan(context, creation);
+  // A correction must not turn a day that is done by its date into a missed one.
+  const isDone = current && creation.today && getDayStatus(current, creation.today) === 'done';
+  const keptStatus = isDone ? { status: current.status, hiddenAt: current.hiddenAt } : {};
+  const effect = insertPlan(context, { ...creation, ...keptStatus });
   return current && current.id !== creation.replacesId
     ? { ...effect, displacedPlan: current }
     : effect;

@@ -4,6 +4,7 @@ import { applyOperations, buildFamilyData, buildPhoto, buildPlan } from '@/test/
 
 import { createReplaceOperation, createUndoOperation } from '../../planning';
 import { EMPTY_PLAN_CONTENT } from '../../plans';
+import { getDayStatus } from '../../status';
 
 const plan = buildPlan({ ideaId: 'zipline', props: [{ name: 'Tape', ready: true }] });
 const photo = buildPhoto({ dayPlanId: plan.id, dayDate: plan.date });
@@ -35,6 +36,17 @@ describe('saving a plan', () => {
       dayPlans: [{ id: input.id, status: 'done' }],
       photos: [{ dayPlanId: input.id }],
     });
+  });
+
+  it.each([
+    ['2027-12-05', 'planned'],
+    ['2027-12-06', 'done'],
+  ])('on %s, leaves a set December 5 %s when its plan is replaced', (today, expectedStatus) => {
+    const setData = { ...data, dayPlans: [{ ...plan, status: 'set' }] };
+    const creation = { type: 'createDayPlan', input: buildNewPlan(plan.date, { today }) };
+    expect(getDayStatus(applyOperations(setData, creation).dayPlans[0], today)).toBe(
+      expectedStatus,
+    );
   });
 
   it('adds a prop without touching the others', () => {

@@ -4,7 +4,7 @@ import { DayPickerSheet } from '@/components/DayPickerSheet';
 import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useDispatch } from '@/components/useDispatch';
-import { formatDate, type CalendarDate } from '@/domain/dates';
+import { formatDate, toCalendarDate, type CalendarDate } from '@/domain/dates';
 import { findPlanOnDate } from '@/domain/familyData';
 import type { CatalogIdea } from '@/domain/ideas';
 import { getNoteNames } from '@/domain/notes';
@@ -38,6 +38,7 @@ export function AddToDayButton({ idea }: AddToDayButtonProps) {
       ...createContentFromIdea(idea, getNoteNames(data)),
       id: createId(),
       date,
+      today: toCalendarDate(new Date()),
       replacesId: replaced?.id,
       reminderAt: replaced?.reminderAt,
     };

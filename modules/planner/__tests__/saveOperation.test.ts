@@ -6,6 +6,7 @@ import { toFormValues, type PlanFormValues } from '../editor/planForm';
 import { createSaveOperation } from '../editor/saveOperation';
 
 const SPARE_ID = '00000000-0000-4000-8000-0000000000aa';
+const TODAY = '2027-12-10';
 const TAPE = { name: 'Tape', ready: false };
 const PAPER = { name: 'Paper', ready: false };
 const PLAN = buildPlan({ ideaId: 'zipline', location: 'Hall', props: [TAPE, PAPER] });
@@ -16,7 +17,14 @@ function createOperation(
   edits: Partial<PlanFormValues>,
   { openedPlan, currentPlan }: Plans = { openedPlan: PLAN, currentPlan: PLAN },
 ) {
-  const options = { date: PLAN.date, openedPlan, currentPlan, userId: USER_ID, spareId: SPARE_ID };
+  const options = {
+    date: PLAN.date,
+    today: TODAY,
+    openedPlan,
+    currentPlan,
+    userId: USER_ID,
+    spareId: SPARE_ID,
+  };
   return createSaveOperation({ ...toFormValues(openedPlan), ...edits }, options);
 }
 
@@ -89,4 +97,11 @@ test('a new plan does not name a co-parent’s plan that the user never saw', ()
   const currentPlan = { ...PLAN, updatedBy: 'co-parent' };
   const operation = createOperation({ spotTitle: 'Sock nap' }, { currentPlan });
   expect(operation?.input).toMatchObject({ replacesId: null });
+});
+
+test('another idea keeps the status of a set day whose date has passed', () => {
+  expect(saveEdits({ ideaId: 'sock-nap' }, [{ ...PLAN, status: 'set' }])).toMatchObject({
+    id: SPARE_ID,
+    status: 'set',
+  });
 });

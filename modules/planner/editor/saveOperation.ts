@@ -10,6 +10,7 @@ import { toFormValues, toPlanContent, type PlanFormValues } from './planForm';
 
 type SaveOptions = {
   date: CalendarDate;
+  today: CalendarDate;
   /** The plan as the form opened it, or undefined if the day was empty. */
   openedPlan: DayPlan | undefined;
   /** The plan that the date holds now. */
@@ -46,9 +47,9 @@ export function createSaveOperation(
   values: PlanFormValues,
   options: SaveOptions,
 ): Operation<'createDayPlan' | 'updateDayPlan'> | null {
-  const { date, openedPlan, spareId } = options;
+  const { date, today, openedPlan, spareId } = options;
   const content = toPlanContent(values, date);
-  const wholePlan = { ...content, id: spareId, date, replacesId: getReplacedId(options) };
+  const wholePlan = { ...content, id: spareId, date, today, replacesId: getReplacedId(options) };
   // A plan's id follows its content, so another idea is a new plan.
   if (!openedPlan || !isSameIdea(openedPlan, content))
     return { type: 'createDayPlan', input: wholePlan };

@@ -5,7 +5,7 @@ import { showToast } from '@/components/ui/showToast';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { useDispatch } from '@/components/useDispatch';
 import { useShareText } from '@/components/useShareText';
-import { formatDate, type CalendarDate } from '@/domain/dates';
+import { formatDate, toCalendarDate, type CalendarDate } from '@/domain/dates';
 import type { DayPlan } from '@/domain/records';
 import { useExclusiveTask } from '@/hooks/useExclusiveTask';
 import { useFamilyDataReader } from '@/hooks/useFamilyData';
@@ -33,6 +33,7 @@ export function useDayEditor(date: CalendarDate) {
   async function saveValues(values: PlanFormValues, onSaved: () => void) {
     const operation = createSaveOperation(values, {
       date,
+      today: toCalendarDate(new Date()),
       openedPlan,
       currentPlan,
       userId,
