@@ -25,6 +25,10 @@ export function isInSeason(date: CalendarDate, { seasonStart, seasonEnd }: Seaso
   return date >= seasonStart && date <= seasonEnd;
 }
 
+export function containsSeason(outer: Season, inner: Season): boolean {
+  return isInSeason(inner.seasonStart, outer) && isInSeason(inner.seasonEnd, outer);
+}
+
 /** Once `current` has ended, later dates that don't overlap it are the next season, not an edit. */
 export function isNextSeason(current: Season, proposed: Season, today: CalendarDate): boolean {
   return today > current.seasonEnd && proposed.seasonStart > current.seasonEnd;

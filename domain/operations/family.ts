@@ -6,7 +6,7 @@ import { dateSchema, ideaIdSchema, idSchema } from '../fields';
 import { familyFields } from '../inputs';
 import { MAX_COUNT } from '../limits';
 import type { Family } from '../records';
-import { findSeasonError, isNextSeason } from '../season';
+import { containsSeason, findSeasonError, isNextSeason } from '../season';
 import { defineOperation, type Effect } from './definition';
 import { assertInSeason } from './planChanges';
 import { setMembership } from './sets';
@@ -37,7 +37,11 @@ export const updateFamily = defineOperation({
 
     const { seasonStart, seasonEnd } = family;
     const startsNextSeason = today !== undefined && isNextSeason(family, updated, today);
-    if (!startsNextSeason) return { records: { family: updated } };
+    if (!startsNextSeason) {
+      // Going back to a past season's dates makes it the current one again.
+      const pastSeasons = family.pastSeasons.filter((past) => !containsSeason(updated, past));
+      return changeFamily(updated, { pastSeasons });
+    }
 
     if (family.pastSeasons.length >= MAX_COUNT.pastSeasons) {
       const message = `A family can keep up to ${MAX_COUNT.pastSeasons} past seasons.`;

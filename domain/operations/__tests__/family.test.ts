@@ -28,6 +28,12 @@ it('archives a season once when two members start the next one', () => {
   expect(updateFamily(input, updateFamily(input)).family.pastSeasons).toHaveLength(1);
 });
 
+it('reopens a past season when the family goes back to its dates', () => {
+  const archived = updateFamily({ ...NEXT_SEASON, today: '2027-12-25' });
+  const input = { seasonStart: '2027-12-01', seasonEnd: '2027-12-26', today: '2027-12-25' };
+  expect(updateFamily(input, archived).family.pastSeasons).toEqual([]);
+});
+
 it('keeps the plans outside a shortened season', () => {
   const data = buildFamilyData({ dayPlans: [buildPlan({ date: '2027-12-20' })] });
   expect(updateFamily({ seasonEnd: '2027-12-10' }, data).dayPlans).toEqual(data.dayPlans);
