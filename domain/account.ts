@@ -16,6 +16,13 @@ const INVALID_EMAIL = 'Enter an e-mail address like name@example.com.';
 // Accepts accented addresses, and excludes the characters that separate or quote mail recipients.
 const EMAIL_PATTERN = /^[^\s@,;:<>()[\]\\"]+@[^\s@,;:<>()[\]\\".]+(\.[^\s@,;:<>()[\]\\".]+)+$/;
 
+// Soft hyphens, zero-width characters and direction marks, which copied text often carries.
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
+
+function removeInvisibleCharacters(text: string): string {
+  return text.replace(INVISIBLE_CHARACTERS, '');
+}
+
 const emailSchema = z
   .string(INVALID_EMAIL)
   .trim()
@@ -44,12 +51,19 @@ export const displayNameSchema = createRequiredLineSchema(
 function createCodeSchema(pattern: RegExp, message: string) {
   return z
     .string(message)
-    .overwrite((code) => code.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase())
+    .overwrite((code) =>
+      removeInvisibleCharacters(code)
+        .replace(/[\s\u2010-\u2015-]/g, '')
+        .toUpperCase(),
+    )
     .regex(pattern, message);
 }
 
 export const signUpSchema = z.object({
-  email: emailSchema,
+  email: emailSchema.refine(
+    (email) => removeInvisibleCharacters(email) === email,
+    'This address has a hidden character. Type it instead of pasting it.',
+  ),
   password: newPasswordSchema,
   displayName: displayNameSchema,
 });

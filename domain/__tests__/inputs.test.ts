@@ -1,4 +1,4 @@
-import { joinFamilySchema, loginSchema } from '../account';
+import { joinFamilySchema, loginSchema, signUpSchema } from '../account';
 import { dateSchema } from '../fields';
 import { planFields } from '../inputs';
 import { fillNote } from '../notes';
@@ -35,6 +35,15 @@ it('ignores letter case and stray spaces in an e-mail address', () => {
 
 it('rejects an e-mail address that would name two recipients', () => {
   expect(loginSchema.safeParse({ email: 'a,b@example.com', password: 'x' }).success).toBe(false);
+});
+
+it('rejects a new address with a pasted character that could never be typed again', () => {
+  const input = { email: 'sam@example.com\u200b', password: 'long enough', displayName: 'Sam' };
+  expect(() => signUpSchema.parse(input)).toThrow('hidden character');
+});
+
+it('ignores pasted direction marks around an invite code', () => {
+  expect(joinFamilySchema.parse({ code: '\u202aABC234\u202c' }).code).toBe('ABC234');
 });
 
 it('ignores letter case, spaces and dashes in an invite code', () => {
