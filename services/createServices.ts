@@ -21,8 +21,9 @@ export function createServices(platform: DevicePlatform) {
     crashReporter: platform.crashReporter,
     createId,
     getNow: () => new Date(),
-    async deleteUserFiles(userId: string): Promise<void> {
-      await photos.deleteUserFiles(userId);
+    deleteUserFiles: (userId: string): Promise<void> => photos.deleteUserFiles(userId),
+    async resetSharedState(): Promise<void> {
+      await platform.files.clearCaches();
       await preferences.resetPrivacyChoices();
     },
   });

@@ -97,7 +97,6 @@ export function createPhotoService(dependencies: PhotoDependencies) {
     async deleteUserFiles(userId: string): Promise<void> {
       closeContext('signedOut');
       for (const name of await listUserFiles(files, userId)) await files.deletePhoto(name);
-      await files.clearCaches();
     },
 
     addPhotos: async (source: PhotoSource, dayLink: DayLink): Promise<PickerOutcome> =>

@@ -11,4 +11,6 @@ export type SessionDependencies = {
   getNow(): Date;
   /** Deletes what the user has on the device outside `storage`, when they sign out. */
   deleteUserFiles(userId: string): Promise<void>;
+  /** Clears the caches and privacy choices, which the device's next user must not inherit. */
+  resetSharedState(): Promise<void>;
 };

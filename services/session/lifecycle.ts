@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { userSchema, type User } from '@/domain/records';
+import type { User } from '@/domain/records';
 
 import type { AuthorizedBackend, Credentials } from '../backend/backend';
 import {
@@ -11,8 +11,7 @@ import {
   UNAUTHORIZED_FAILURE,
   type Result,
 } from '../result';
-import { CURRENT_USER_KEY } from '../storage/keys';
-import { parseStoredValue } from '../storage/keyValueStorage';
+import { deleteOtherFamilies } from '../storage/recordStorage';
 import { createArtworkLoader } from '../sync/artworkLoader';
 import type { Outbox } from '../sync/outbox';
 import type { Replica } from '../sync/replica';
@@ -24,7 +23,7 @@ import {
   type SessionStore,
   type SignedOutStatus,
 } from './sessionStore';
-import { deleteUserData, openUserData } from './userData';
+import { deleteUserData, openUserData, readCurrentUser, writeCurrentUser } from './userData';
 
 export type FamilyContext = ReturnType<typeof createArtworkLoader> & {
   replica: Replica;
@@ -96,12 +95,11 @@ export function createLifecycle(dependencies: SessionDependencies, store: Sessio
     store.setState({ ...SIGNED_OUT_STATE, status });
   }
 
-  const readUser = async () =>
-    parseStoredValue(userSchema, await storage.getItem(CURRENT_USER_KEY));
-  const writeUser = (user: User) => storage.setItem(CURRENT_USER_KEY, JSON.stringify(user));
-
   async function openStoredSession(): Promise<void> {
-    const [token, storedUser] = await Promise.all([tokenStore.readToken(), readUser()]);
+    const [token, storedUser] = await Promise.all([
+      tokenStore.readToken(),
+      readCurrentUser(storage),
+    ]);
     if (token === null) return closeContext(storedUser ? 'expired' : 'signedOut');
 
     const backend = dependencies.backend.authorize(token);
@@ -114,14 +112,14 @@ export function createLifecycle(dependencies: SessionDependencies, store: Sessio
       if (kind === 'unauthorized' || kind === 'accountDeleted') await tokenStore.clearToken();
       return closeContext('signedOut');
     }
-    await writeUser(account.value);
+    await writeCurrentUser(storage, account.value);
     await openContext(account.value, backend);
   }
 
   /** Saves the account's new state, and switches to its family if that has changed. */
   async function saveUser(context: SessionContext, changes: Partial<User>): Promise<void> {
     const user = { ...context.user, ...changes };
-    await writeUser(user);
+    await writeCurrentUser(storage, user);
     if (user.familyId === context.user.familyId) {
       context.user = user;
     } else {
@@ -132,6 +130,7 @@ export function createLifecycle(dependencies: SessionDependencies, store: Sessio
 
   async function eraseUser(user: User, status: SignedOutStatus): Promise<void> {
     await dependencies.deleteUserFiles(user.id);
+    await dependencies.resetSharedState();
     try {
       await deleteUserData(storage, user.id);
       await tokenStore.clearToken();
@@ -139,6 +138,14 @@ export function createLifecycle(dependencies: SessionDependencies, store: Sessio
       // Even after a failure, the context's cursor no longer describes what is in storage.
       closeContext(status);
     }
+  }
+
+  /** Of another user whose session expired, only the unsent operations and photos stay. */
+  async function clearPreviousUser(nextUserId: string): Promise<void> {
+    const previousUser = await readCurrentUser(storage);
+    if (!previousUser || previousUser.id === nextUserId) return;
+    await deleteOtherFamilies(storage, previousUser.id, null);
+    await dependencies.resetSharedState();
   }
 
   /**
@@ -170,9 +177,10 @@ export function createLifecycle(dependencies: SessionDependencies, store: Sessio
 
     startSession: ({ token, user }: Credentials) =>
       runWrite(null, async () => {
+        await clearPreviousUser(user.id);
         // In this order, no interruption leaves one user's data paired with another's token.
         await tokenStore.clearToken();
-        await writeUser(user);
+        await writeCurrentUser(storage, user);
         await tokenStore.writeToken(token);
         await openContext(user, dependencies.backend.authorize(token));
       }),
@@ -190,7 +198,7 @@ export function createLifecycle(dependencies: SessionDependencies, store: Sessio
     /** Erases what expireSession kept, for a user who cannot or will not sign in again. */
     eraseExpiredSession: () =>
       runWrite(null, async () => {
-        const user = await readUser();
+        const user = await readCurrentUser(storage);
         if (user) await eraseUser(user, 'signedOut');
       }),
 

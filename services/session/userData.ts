@@ -1,7 +1,12 @@
-import type { User } from '@/domain/records';
+import { userSchema, type User } from '@/domain/records';
 
 import { CURRENT_USER_KEY, getUserPrefix } from '../storage/keys';
-import { listKeys, removeKeys, type KeyValueStorage } from '../storage/keyValueStorage';
+import {
+  listKeys,
+  parseStoredValue,
+  removeKeys,
+  type KeyValueStorage,
+} from '../storage/keyValueStorage';
 import { createRecordStorage, deleteOtherFamilies } from '../storage/recordStorage';
 import { createRejectedAlert } from '../sync/alerts';
 import { openOutbox, type Outbox } from '../sync/outbox';
@@ -9,6 +14,15 @@ import { openReplica, type Replica } from '../sync/replica';
 
 /** `replica` is null for a user without a family. */
 type UserData = { outbox: Outbox; replica: Replica | null };
+
+/** The user whose session is open, or has expired. */
+export async function readCurrentUser(storage: KeyValueStorage): Promise<User | null> {
+  return parseStoredValue(userSchema, await storage.getItem(CURRENT_USER_KEY));
+}
+
+export function writeCurrentUser(storage: KeyValueStorage, user: User): Promise<void> {
+  return storage.setItem(CURRENT_USER_KEY, JSON.stringify(user));
+}
 
 /** Loads the user's data. Of a former family, only the text of unsent operations is kept. */
 export async function openUserData(storage: KeyValueStorage, user: User): Promise<UserData> {

@@ -57,6 +57,7 @@ export function createMemoryDevice() {
       createId: randomUUID,
       getNow: options.getNow ?? (() => new Date()),
       deleteUserFiles: () => Promise.resolve(),
+      resetSharedState: () => Promise.resolve(),
     });
   }
 

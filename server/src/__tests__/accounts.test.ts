@@ -98,6 +98,13 @@ describe('signing up and in', () => {
     expect((await account.sendRequest('GET', '/account')).body.user.pushToken).toBe('device-token');
   });
 
+  test('a push token is taken from the account that used its device before', async () => {
+    const [previous, current] = [await signUpUser(server.url), await signUpUser(server.url)];
+    await previous.sendRequest('PATCH', '/account', { pushToken: 'device-token' });
+    await current.sendRequest('PATCH', '/account', { pushToken: 'device-token' });
+    expect((await previous.sendRequest('GET', '/account')).body.user.pushToken).toBeNull();
+  });
+
   test('updating the display name keeps the push token', async () => {
     const account = await signUpUser(server.url);
     await account.sendRequest('PATCH', '/account', { pushToken: 'device-token' });

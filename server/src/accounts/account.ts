@@ -26,6 +26,10 @@ export function updateAccount(
       updated.displayName,
     ]);
     if (input.pushToken !== undefined) {
+      // The device's previous user still has the token if their session ended without a logout.
+      await transaction.query('UPDATE users SET push_token = NULL WHERE push_token = $1', [
+        input.pushToken,
+      ]);
       await transaction.query(
         'UPDATE users SET push_token = $2, push_session_hash = $3 WHERE id = $1',
         [userId, input.pushToken, tokenHash],

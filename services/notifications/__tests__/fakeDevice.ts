@@ -59,6 +59,7 @@ function createFakePlatform(scheduled: Map<string, ScheduledNotification>) {
   let storedToken: string | null = null;
   return {
     storage: AsyncStorage,
+    files: { clearCaches: jest.fn(async () => {}) },
     tokenStore: {
       readToken: jest.fn(async () => storedToken),
       writeToken: async (token: string) => void (storedToken = token),

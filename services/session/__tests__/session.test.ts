@@ -1,4 +1,5 @@
-import { buildPlanCreation } from '@/test/support/inputs';
+import { CURRENT_USER_KEY } from '@/services/storage/keys';
+import { buildPlanCreation, buildSignUp } from '@/test/support/inputs';
 import { createMemoryDevice } from '@/test/support/memoryDevice';
 import { createSignedInDevice } from '@/test/support/signedInDevice';
 
@@ -36,6 +37,14 @@ describe('after a 401 with an unsent edit', () => {
     await session.signIn((await addCoParent()).login);
     await session.synchronize();
     expect(session.store.getState().data.dayPlans).toEqual([]);
+  });
+
+  it('keeps only the outbox once another user signs in', async () => {
+    const { id } = JSON.parse(device.entries.get(CURRENT_USER_KEY));
+    await session.signUp(buildSignUp());
+    expect([...device.entries.keys()].filter((key) => key.includes(id))).toEqual([
+      expect.stringContaining('/outbox/'),
+    ]);
   });
 
   it('erases the data when the user signs out instead', async () => {
