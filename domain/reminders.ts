@@ -10,9 +10,6 @@ import { getAssigneeId } from './plans';
 import type { DayPlan, Family } from './records';
 import { listSeasonDates } from './season';
 
-/** iOS drops pending notifications beyond this count. */
-export const MAX_REMINDER_COUNT = 64;
-
 export const SECRET_REMINDER_TITLE = 'One small job before bed';
 
 export type Reminder = {
@@ -64,7 +61,7 @@ export function listReminders(
   { family, dayPlans }: Pick<FamilyData, 'family' | 'dayPlans'>,
   { userId, after, showsDetails }: ReminderOptions,
 ): Reminder[] {
-  const reminders = listSeasonDates(family).flatMap((date) => {
+  return listSeasonDates(family).flatMap((date) => {
     const assigneeId = getAssigneeId(family, date);
     if (assigneeId !== null && assigneeId !== userId) return [];
 
@@ -80,5 +77,4 @@ export function listReminders(
       ...createText(family, date, plan, showsDetails),
     };
   });
-  return reminders.slice(0, MAX_REMINDER_COUNT);
 }

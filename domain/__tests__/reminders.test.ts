@@ -7,8 +7,7 @@ import { addDays, getMorningDate } from '../dates';
 import { PLAN_STATUSES } from '../enums';
 import { MAX_COUNT } from '../limits';
 import type { DayPlan, Family } from '../records';
-import { listReminders, MAX_REMINDER_COUNT, type ReminderOptions } from '../reminders';
-import { listSeasonDates } from '../season';
+import { listReminders, type ReminderOptions } from '../reminders';
 
 const CO_PARENT_ID = 'co-parent';
 const DATE = '2027-12-06';
@@ -109,10 +108,9 @@ describe('an assigned night', () => {
   });
 });
 
-it('keeps only the earliest reminders when there are more than iOS holds', () => {
-  const family = buildFamily({ seasonEnd: '2028-03-01' });
-  const dates = listReminders({ family, dayPlans: [] }, DEFAULT_OPTIONS).map(({ date }) => date);
-  expect(dates).toEqual(listSeasonDates(family).slice(0, MAX_REMINDER_COUNT));
+it('needs no more than the 64 notifications that iOS holds, for the longest season', () => {
+  const family = buildFamily({ seasonEnd: addDays('2027-12-01', MAX_COUNT.seasonDays - 1) });
+  expect(listReminders({ family, dayPlans: [] }, DEFAULT_OPTIONS).length).toBeLessThanOrEqual(64);
 });
 
 describeInEachTimeZone('for any season', () => {

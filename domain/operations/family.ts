@@ -5,6 +5,7 @@ import { createFieldRejection, Rejection } from '../errors';
 import { dateSchema, ideaIdSchema, idSchema } from '../fields';
 import { familyFields } from '../inputs';
 import { MAX_COUNT } from '../limits';
+import { assertMember } from '../members';
 import type { Family } from '../records';
 import { containsSeason, findSeasonError, isNextSeason } from '../season';
 import { defineOperation, type Effect } from './definition';
@@ -106,10 +107,10 @@ export const assignNight = defineOperation({
   getScope: () => ({}),
   apply({ date, memberId }, { data: { family } }) {
     assertInSeason(date, family);
+    if (memberId !== null) assertMember(family, memberId);
     const nightAssignments = { ...family.nightAssignments };
     if (memberId === null) delete nightAssignments[date];
-    else if (family.memberIds.includes(memberId)) nightAssignments[date] = memberId;
-    else throw new Rejection('not_found', 'That person is no longer in your family.');
+    else nightAssignments[date] = memberId;
     return { ...changeFamily(family, { nightAssignments }), announcedDates: [date] };
   },
 });

@@ -1,4 +1,5 @@
 import { findById, type FamilyData } from '@/domain/familyData';
+import { findSuccessorId } from '@/domain/members';
 import { formatCount, normalizeForSearch } from '@/domain/text';
 
 /** Ignores letter case, accents and all whitespace. */
@@ -21,10 +22,7 @@ export function describeDeparture(
   userId: string,
 ): string {
   const remainder = `The plans and photos stay with “${family.name}”.`;
-  const successor = findById(
-    members,
-    family.memberIds.find((id) => id !== userId),
-  );
+  const successor = findById(members, findSuccessorId(family, userId));
   if (family.ownerId !== userId || !successor) return remainder;
   return `${remainder} ${successor.displayName} becomes the owner.`;
 }

@@ -1,8 +1,9 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import type { SessionState } from '../session/sessionStore';
+import { isOffline, type SessionState } from '../session/sessionStore';
 import type { PhotoDependencies } from './dependencies';
 import { createDetachedFiles } from './detachedFiles';
+import { listUserFiles, type PhotoOwner } from './fileNames';
 import type { DayLink } from './importPhoto';
 import { createPhotoFiles } from './photoFiles';
 import {
@@ -12,8 +13,6 @@ import {
   type PickerOutcome,
 } from './photoImporter';
 import { createPhotoStore, type ImportReport, type PhotoState } from './photoStore';
-import { isOffline } from './uploader';
-import { listUserFiles, type PhotoOwner } from './uploadJournal';
 import { createUploadQueue, type CloseReason, type UploadQueue } from './uploadQueue';
 
 type OwnerContext = { queue: UploadQueue; importer: PhotoImporter };

@@ -1,6 +1,7 @@
 import type { PhotoDependencies } from './dependencies';
+import { listUserFiles, parseFileName } from './fileNames';
 import type { PhotoStore } from './photoStore';
-import { createUploadJournal, listUserFiles, parseFileName } from './uploadJournal';
+import { createUploadJournal } from './uploadJournal';
 
 /** Tracks the user's files while no family is open, so that an only copy can still be saved. */
 export function createDetachedFiles(dependencies: PhotoDependencies, store: PhotoStore) {

@@ -3,12 +3,10 @@ import { z } from 'zod';
 import { toCalendarDate } from '@/domain/dates';
 
 import { getImageFormat, JPEG_FORMAT } from '../device/imageFormats';
-import type { FileStore } from '../device/platform';
 import { getUserPrefix } from '../storage/keys';
 import { listKeys, parseStoredValue, readEntries } from '../storage/keyValueStorage';
 import type { PhotoDependencies } from './dependencies';
-
-export type PhotoOwner = { userId: string; familyId: string };
+import { formatFileName, listUserFiles, parseFileName, type PhotoOwner } from './fileNames';
 
 const draftSchema = z.object({
   takenOn: z.string(),
@@ -46,15 +44,6 @@ export type UploadEntry = z.infer<typeof entrySchema>;
 export type UploadStatus = UploadEntry['status'];
 export type UploadJournal = ReturnType<typeof createUploadJournal>;
 
-export function parseFileName(fileName: string): PhotoOwner & { id: string } {
-  const [userId = '', familyId = '', id = ''] = fileName.split(/[_.]/);
-  return { userId, familyId, id };
-}
-
-export async function listUserFiles(files: FileStore, userId: string): Promise<string[]> {
-  return (await files.listPhotos()).filter((name) => parseFileName(name).userId === userId);
-}
-
 function createEntry(id: string, draft: PhotoDraft): UploadEntry {
   return { id, draft, status: 'stored', failureCount: 0, message: '' };
 }
@@ -73,7 +62,7 @@ export function createUploadJournal(
   const entries = new Map<string, UploadEntry>();
   const extensionsById = new Map<string, string>();
   const getFileName = (id: string) =>
-    [userId, familyId, id].join('_') + (extensionsById.get(id) ?? JPEG_FORMAT.extension);
+    formatFileName({ userId, familyId }, id, extensionsById.get(id) ?? JPEG_FORMAT.extension);
 
   async function loadEntries(): Promise<void> {
     for (const fileName of await listUserFiles(files, userId)) {

@@ -1,21 +1,17 @@
 import { Mutex } from 'async-mutex';
 
 import { MAX_PHOTO_BYTES } from '@/domain/limits';
-import { getMediaUrls } from '@/domain/media';
+import { getMediaUrls, PHOTO_TOO_LARGE } from '@/domain/media';
 
 import { getImageFormat, JPEG_FORMAT } from '../device/imageFormats';
 import { createId } from '../ids';
 import { toFailure, toSuccess, UNAUTHORIZED_FAILURE, type Failure, type Result } from '../result';
 import type { PhotoDependencies } from './dependencies';
+import type { PhotoOwner } from './fileNames';
 import type { LocalPhoto } from './photoStore';
 import { getRecordAction, type RecordAction } from './recordActions';
 import { createUploader } from './uploader';
-import {
-  createUploadJournal,
-  type PhotoDraft,
-  type PhotoOwner,
-  type UploadEntry,
-} from './uploadJournal';
+import { createUploadJournal, type PhotoDraft, type UploadEntry } from './uploadJournal';
 
 /** `suspended` covers an expired session and a change of family: the owner may come back. */
 export type CloseReason = 'suspended' | 'signedOut';
@@ -26,7 +22,7 @@ const TOO_LARGE: Failure = {
   kind: 'rejected',
   status: 413,
   code: 'too_large',
-  message: 'A photo can be up to 20 MB.',
+  message: PHOTO_TOO_LARGE,
 };
 
 const REJECTED_MESSAGE = 'This photo couldn’t be added to the album.';

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import type { Failure } from '../result';
-import type { SessionState } from '../session/sessionStore';
+import { isOffline } from '../session/sessionStore';
 import type { PhotoDependencies } from './dependencies';
 import type { UploadEntry, UploadJournal } from './uploadJournal';
 
@@ -10,11 +10,6 @@ type UploaderOptions = { familyId: string; journal: UploadJournal };
 const MAX_FAILURE_COUNT = 3;
 const INITIAL_BACKOFF_MS = 5_000;
 const MAX_BACKOFF_MS = 20_000;
-
-/** True if the last sync did not reach the server. */
-export function isOffline({ syncFailure }: SessionState): boolean {
-  return syncFailure !== null && ['offline', 'timeout', 'unavailable'].includes(syncFailure.kind);
-}
 
 /** Sends the files of confirmed records, one at a time. A photo in back-off is skipped. */
 export function createUploader(

@@ -46,3 +46,8 @@ export const SIGNED_OUT_STATE: SessionState = {
 export function createSessionStore(): SessionStore {
   return createStore<SessionState>(() => ({ ...SIGNED_OUT_STATE, status: 'loading' }));
 }
+
+/** True if the last sync did not reach the server. */
+export function isOffline({ syncFailure }: SessionState): boolean {
+  return syncFailure !== null && ['offline', 'timeout', 'unavailable'].includes(syncFailure.kind);
+}

@@ -1,4 +1,5 @@
 import { Rejection } from '@/domain/errors';
+import { assertMember, findSuccessorId } from '@/domain/members';
 import type { Family } from '@/domain/records';
 
 import type { ServerContext } from '../context';
@@ -14,12 +15,6 @@ function assertOwner({ family, caller }: FamilyState, action: string): void {
   }
 }
 
-function assertMember({ family }: FamilyState, memberId: string): void {
-  if (!family.memberIds.includes(memberId)) {
-    throw new Rejection('not_found', 'That person is no longer in your family.');
-  }
-}
-
 async function setOwner(transaction: Queryable, familyId: string, ownerId: string): Promise<void> {
   await transaction.query('UPDATE families SET owner_id = $2 WHERE id = $1', [familyId, ownerId]);
 }
@@ -31,7 +26,7 @@ export async function deleteMembership(
   memberId: string,
 ): Promise<void> {
   const { family } = state;
-  const successorId = family.memberIds.find((id) => id !== memberId);
+  const successorId = findSuccessorId(family, memberId);
   if (!successorId) {
     throw new Rejection('conflict', 'You are the last member. Delete the family instead.');
   }
@@ -56,7 +51,7 @@ export function removeMember(
     const state = await lockFamily(transaction, membership);
     if (memberId !== membership.userId) {
       assertOwner(state, 'remove a member');
-      assertMember(state, memberId);
+      assertMember(state.family, memberId);
       // The removed member knows the current code.
       await replaceInviteCode(transaction, membership.familyId);
     }
@@ -72,7 +67,7 @@ export function transferOwnership(
   return database.runTransaction(async (transaction) => {
     const state = await lockFamily(transaction, membership);
     assertOwner(state, 'choose a new owner');
-    assertMember(state, memberId);
+    assertMember(state.family, memberId);
     await setOwner(transaction, membership.familyId, memberId);
     await raiseVersion(transaction, state);
     return { ...state.family, ownerId: memberId };

@@ -5,6 +5,7 @@ import multer from 'multer';
 
 import { createFieldRejection, Rejection } from '@/domain/errors';
 import { MAX_PHOTO_BYTES } from '@/domain/limits';
+import { PHOTO_TOO_LARGE } from '@/domain/media';
 
 import { createMalformedRequestRejection } from '../http/jsonBody';
 import { UnavailableError } from '../unavailableError';
@@ -14,7 +15,7 @@ const LIMITS = { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 8, fieldSize: 1024
 function rethrowUploadError(error: NodeJS.ErrnoException): never {
   if (error.syscall) throw new UnavailableError('media directory', error);
   if (error.code === 'LIMIT_FILE_SIZE') {
-    throw new Rejection('too_large', `A photo can be up to ${MAX_PHOTO_BYTES / 1024 ** 2} MB.`);
+    throw new Rejection('too_large', PHOTO_TOO_LARGE);
   }
   throw createMalformedRequestRejection();
 }
