@@ -34,7 +34,7 @@ function drawChildSetting(motif: Motif): Part {
   return [
     drawShape(createScallops(createOval(0, 0, 50), 16, 0.25), 'green'),
     drawDetail(createOval(0, 0, 44), motif.backgroundColor),
-    drawCharacter(motif, 0, 0, 64),
+    drawCharacter(motif, 0, 0, 60),
     drawShape(createOval(57, -82, 28), 'sky'),
     drawDetail(createOval(57, -82, 21)),
     drawTokens(motif, '57,-82', 28),
