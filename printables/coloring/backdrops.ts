@@ -78,7 +78,7 @@ function drawRoom(horizonY: number, { detailLevel }: PartContext): Part {
   return [
     detailLevel > 0 && drawHorizontalLine(horizonY - 9),
     drawFloor(horizonY),
-    detailLevel > 1 && [-2, -1, 0, 1, 2].map(drawPlankEdge),
+    detailLevel > 1 && [-1.5, -0.5, 0.5, 1.5].map(drawPlankEdge),
   ];
 }
 

@@ -112,7 +112,10 @@ export function drawGrandfatherClock(): Part {
 
 /** A rug is centered on its origin and spans x ±60. */
 export function drawScallopedRug(): Part {
-  return drawShape(createScallops(createOval(0, 0, 58, 13), 18, 0.28), 'cream');
+  return [
+    drawShape(createScallops(createOval(0, 0, 58, 14), 18, 0.2), 'cream'),
+    drawDetail(createOval(0, 0, 49, 9.5), 'red'),
+  ];
 }
 
 export function drawStripedRug(): Part {
