@@ -25,7 +25,7 @@ export type Changes = z.infer<typeof changesSchema>;
 export const writeResponseSchema = changesSchema.extend({
   /** A plan that the write replaced although its author had not seen it. */
   displacedPlan: dayPlanSchema.optional(),
-  /** See listPreviousPlans. Absent when the request is a repeat. */
+  /** See listPreviousPlans. Empty when the request is a repeat. */
   previousPlans: z.array(dayPlanSchema).optional(),
 });
 export type WriteResponse = z.infer<typeof writeResponseSchema>;

@@ -87,11 +87,11 @@ export function createMemoryFamily(family: Family, founder: Member) {
       { operationId, operation, cursor }: OperationRequest,
       userId: string,
     ): WriteResponse {
-      const plans = receipts.has(operationId) ? undefined : data.dayPlans;
+      const plans = receipts.has(operationId) ? [] : data.dayPlans;
       const outcome = receipts.get(operationId) ?? executeOperation(operation, userId);
       receipts.set(operationId, outcome);
       if (outcome instanceof Rejection) throw outcome;
-      const previousPlans = plans && listPreviousPlans(plans, outcome, userId);
+      const previousPlans = listPreviousPlans(plans, outcome, userId);
       return { ...getChanges(cursor), displacedPlan: outcome.displacedPlan, previousPlans };
     },
 

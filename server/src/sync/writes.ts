@@ -76,7 +76,7 @@ export async function executeWrite(context: ServerContext, write: Write): Promis
   const { familyId } = membership;
 
   const result = await context.database.runTransaction(async (transaction) => {
-    const { receipt, effect, previousPlans } = await applyOperationOnce(transaction, write);
+    const { receipt, effect, previousPlans = [] } = await applyOperationOnce(transaction, write);
     if (receipt.rejection) {
       // Returned instead of thrown, so that its receipt is committed.
       const { code, message, fields } = receipt.rejection;
