@@ -1,6 +1,10 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
+import { createServer } from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
+
+import type { Express } from 'express';
+
+import { createMessageClasses } from './messageClasses';
 
 // Node's default of 5 s equals the poll interval, so sockets would close just as they are reused.
 // This also exceeds the 60 s for which most proxies keep an idle upstream connection.
@@ -14,12 +18,11 @@ export type Listener = {
   drain(): Promise<void>;
 };
 
-export async function startListener(
-  handleRequest: RequestListener,
-  host: string,
-  port: number,
-): Promise<Listener> {
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, handleRequest);
+export async function startListener(app: Express, host: string, port: number): Promise<Listener> {
+  const server = createServer(
+    { ...createMessageClasses(app), keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    app,
+  );
   await once(server.listen(port, host), 'listening');
   const address = server.address() as AddressInfo;
 
