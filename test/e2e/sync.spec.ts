@@ -64,6 +64,21 @@ test('acceptance 9: a co-parent’s edit reaches the other device within 10 s, w
   expect(await listShownNotifications(page)).toEqual([]);
 });
 
+test('saving over an edit that no poll has brought yet names its author', async ({ page }) => {
+  const parent = await createParent();
+  const coParent = await createCoParent(parent);
+  const id = await createPlan(parent, { date: '2026-12-08', spotTitle: 'Zipline' });
+  await openApp(page, { user: parent, time: '2026-12-07T19:00' });
+  await getButton(page, /Dec 8: Zipline/).click();
+  await page.route(/\/changes\?cursor=/, (route) => route.fulfill({ status: 204 }));
+  await sendOperation(coParent, { type: 'updateDayPlan', input: { id, spotTitle: 'Sock nap' } });
+
+  await fillFields(page, { 'Spot title': 'Cereal box' });
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByText('Sam changed Dec 8')).toBeVisible();
+});
+
 test('the header shows waiting changes until the connection returns', async ({ page }) => {
   const parent = await createParent();
   await queueOfflineEdit(page, parent);
