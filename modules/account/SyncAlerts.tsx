@@ -35,6 +35,7 @@ export function SyncAlerts() {
   return (
     <Sheet
       isOpen
+      isGlobal
       title={firstAlert.title}
       cancelLabel="Later"
       onClose={() => setPostponedAlerts(alerts)}

@@ -41,8 +41,8 @@ export function SheetPanel({ content, isOpen, animatedIndex }: SheetPanelProps) 
   const { top } = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   const [swipeCount, setSwipeCount] = useState(0);
-  const [heights, setHeights] = useState({ header: 0, body: 0, footer: 0 });
-  const fittedHeight = HANDLE_HEIGHT + heights.header + heights.body + heights.footer;
+  const [heights, setHeights] = useState({ body: 0, footer: 0 });
+  const fittedHeight = HANDLE_HEIGHT + heights.body + heights.footer;
 
   useEffect(() => {
     if (!isOpen) sheetRef.current?.forceClose();

@@ -1,5 +1,5 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 
 import { GUTTER } from '@/constants/layout';
 import { SPACE } from '@/constants/spacing';
@@ -11,7 +11,7 @@ import { PinnedFooter } from '../PinnedFooter';
 import { Text } from '../Text';
 import type { SheetContent } from './sheetStore';
 
-export type SheetSection = 'header' | 'body' | 'footer';
+export type SheetSection = 'body' | 'footer';
 
 type SheetSectionsProps = SheetContent & {
   onSectionLayout: (section: SheetSection, height: number) => void;
@@ -27,34 +27,42 @@ export function SheetSections({
   onSectionLayout,
   children,
 }: SheetSectionsProps) {
+  const windowHeight = useWindowDimensions().height;
+  const maxFontScale = isScrollable ? undefined : FIXED_LAYOUT_MAX_FONT_SCALE;
+
   function createLayoutHandler(section: SheetSection) {
     return (event: LayoutChangeEvent) => onSectionLayout(section, event.nativeEvent.layout.height);
   }
 
+  const header = (
+    <View>
+      <Text variant="heading" headingLevel={1} maxFontSizeMultiplier={maxFontScale}>
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="small" tone="muted" maxFontSizeMultiplier={maxFontScale}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </View>
+  );
+
   return (
     <>
-      <View onLayout={createLayoutHandler('header')} style={styles.header}>
-        <Text
-          variant="heading"
-          headingLevel={1}
-          maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
-        >
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="small" tone="muted" maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}>
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
       {isScrollable ? (
+        // The header scrolls too, so that it cannot crowd out a field above the keyboard.
         <BottomSheetScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
           <View onLayout={createLayoutHandler('body')} style={styles.scrollingBody}>
+            {header}
             {children}
           </View>
         </BottomSheetScrollView>
       ) : (
-        <View style={styles.fixedBody}>{children}</View>
+        // The sheet has no height until it is measured, and an unbounded list renders every row.
+        <View style={[styles.fixedBody, { maxHeight: windowHeight }]}>
+          <View style={styles.fixedHeader}>{header}</View>
+          {children}
+        </View>
       )}
       <View onLayout={createLayoutHandler('footer')}>
         <PinnedFooter>
@@ -69,7 +77,7 @@ export function SheetSections({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: GUTTER, paddingBottom: SPACE.md },
+  fixedHeader: { paddingHorizontal: GUTTER, paddingBottom: SPACE.md },
   scrollingBody: { gap: SPACE.lg, paddingHorizontal: GUTTER, paddingBottom: SPACE.lg },
   fixedBody: { flex: 1 },
 });

@@ -13,6 +13,8 @@ export type SheetContent = {
   cancelLabel?: string;
   /** Pass false to host a SheetList. The sheet is then full height and has no padding. */
   isScrollable?: boolean;
+  /** Set for a sheet that belongs to no screen, so that `closeScreenSheets` leaves it open. */
+  isGlobal?: boolean;
   children?: ReactNode;
 };
 
@@ -24,6 +26,8 @@ type SheetState = {
   presentSheet: (ownerId: string, content: SheetContent) => void;
   dismissSheet: (ownerId: string) => void;
   removeEntry: (key: number) => void;
+  /** Calls each `onClose`, topmost first, so a sheet with unsaved text still asks. */
+  closeScreenSheets: () => void;
 };
 
 export function createSheetStore() {
@@ -55,6 +59,12 @@ export function createSheetStore() {
       },
       removeEntry(key) {
         set({ entries: get().entries.filter((entry) => entry.key !== key) });
+      },
+
+      closeScreenSheets() {
+        for (const { isOpen, content } of [...get().entries].reverse()) {
+          if (isOpen && !content.isGlobal) content.onClose();
+        }
       },
     };
   });

@@ -50,6 +50,7 @@ export function DayProposalSheet({ proposals, failureMessage, onClose }: DayProp
   return (
     <Sheet
       isOpen
+      isGlobal
       title="Add to a day too?"
       subtitle="Saved in your album. A day that gets a photo is marked done."
       cancelLabel="Album only"

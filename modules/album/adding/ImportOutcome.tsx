@@ -42,6 +42,7 @@ export function ImportOutcome({ report }: ImportOutcomeProps) {
   return (
     <Sheet
       isOpen
+      isGlobal
       title={addedCount > 0 ? successMessage : 'Nothing was added'}
       cancelLabel="OK"
       onClose={closeSheet}

@@ -2,6 +2,7 @@ import { createNavigationContainerRef, NavigationContainer } from '@react-naviga
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render } from '@testing-library/react-native';
 
+import { SheetHost } from '@/components/ui/SheetHost';
 import type { RouteParams } from '@/constants/routes';
 import { buildFamilyData } from '@/test/support/records';
 
@@ -29,7 +30,9 @@ async function launchFromNotification(launchDate: string) {
         <Stack.Screen name="Tabs" component={EmptyScreen} />
         <Stack.Screen name="DayEditor" component={EmptyScreen} />
       </Stack.Navigator>
-      <NotificationRouter />
+      <SheetHost>
+        <NotificationRouter />
+      </SheetHost>
     </NavigationContainer>,
   );
   await act(async () => {});

@@ -2,6 +2,7 @@ import { StackActions } from '@react-navigation/native';
 import isDeepEqual from 'fast-deep-equal';
 import { useEffect } from 'react';
 
+import { useSheetStore } from '@/components/ui/overlay/sheetStore';
 import { isInSeason } from '@/domain/season';
 import { useServices } from '@/hooks/useServices';
 
@@ -14,9 +15,11 @@ import { useNavigationContainer } from './useNavigationContainer';
 export function NotificationRouter() {
   const { platform, session } = useServices();
   const container = useNavigationContainer();
+  const closeScreenSheets = useSheetStore((state) => state.closeScreenSheets);
 
   useEffect(() => {
     function openDay(date: string | null): void {
+      closeScreenSheets();
       const family = session.store.getState().data?.family;
       if (date === null || !family || !isInSeason(date, family)) {
         return container.dispatch(StackActions.popTo('Tabs', { screen: 'Planner' }));
@@ -28,7 +31,7 @@ export function NotificationRouter() {
     }
 
     return platform.notifications.addTapListener(openDay);
-  }, [container, platform, session]);
+  }, [closeScreenSheets, container, platform, session]);
 
   return null;
 }
