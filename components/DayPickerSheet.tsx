@@ -1,6 +1,3 @@
-import { StyleSheet } from 'react-native';
-
-import { SPACE } from '@/constants/spacing';
 import { formatDate, type CalendarDate } from '@/domain/dates';
 import { findPlanOnDate } from '@/domain/familyData';
 import { listSeasonDates } from '@/domain/season';
@@ -8,8 +5,9 @@ import { getDayStatus } from '@/domain/status';
 import { useFamilyData } from '@/hooks/useFamilyData';
 import { useMorningDate, useToday } from '@/hooks/useToday';
 
-import { Chip } from './ui/Chip';
-import { RowContent } from './ui/RowContent';
+import type { ChipProps } from './ui/Chip';
+import { Divider } from './ui/Divider';
+import { RowContent, rowStyles } from './ui/RowContent';
 import { Sheet } from './ui/Sheet';
 import { SheetList } from './ui/SheetList';
 import { SpringPressable } from './ui/SpringPressable';
@@ -39,22 +37,30 @@ function DayOptions({ onPick, isDateDisabled }: DayOptionsProps) {
     const plan = findPlanOnDate(plans, date);
     const label = formatDate(date, 'long');
     const isDone = getDayStatus(plan, today) === 'done';
+    const chips: ChipProps[] = [];
+    if (isDone) chips.push({ label: 'Done', icon: 'check' });
+    else if (date < morningDate) chips.push({ label: 'Past' });
+    if (!plan) chips.push({ label: 'Free', tone: 'pine' });
     return (
       <SpringPressable
         aria-label={`${label}, ${plan?.spotTitle ?? 'Free'}`}
         isDisabled={isDateDisabled?.(date)}
         onPress={() => onPick(date)}
-        style={styles.row}
+        style={rowStyles.row}
       >
-        <RowContent label={label} description={plan?.spotTitle} />
-        {isDone && <Chip label="Done" icon="check" />}
-        {!isDone && date < morningDate && <Chip label="Past" />}
-        {!plan && <Chip label="Free" tone="pine" />}
+        <RowContent label={label} description={plan?.spotTitle} chips={chips} />
       </SpringPressable>
     );
   }
 
-  return <SheetList data={upcomingFirst} keyExtractor={(date) => date} renderItem={renderDay} />;
+  return (
+    <SheetList
+      data={upcomingFirst}
+      keyExtractor={(date) => date}
+      renderItem={renderDay}
+      ItemSeparatorComponent={Divider}
+    />
+  );
 }
 
 /** Lists the season's days with what each holds. Picking a day does not close the sheet. */
@@ -71,7 +77,3 @@ export function DayPickerSheet({ isOpen, title, onClose, ...optionsProps }: DayP
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingVertical: SPACE.md },
-});

@@ -1,5 +1,6 @@
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { FIXED_LAYOUT_MAX_FONT_SCALE } from '@/constants/typeScale';
 import type { DocumentBuilder } from '@/services/documents/exportDocument';
 
 import { useDocumentExport } from './useDocumentExport';
@@ -18,6 +19,7 @@ export function DocumentButtons({ buildDocument, isDisabled = false }: DocumentB
         variant="secondary"
         isLoading={pendingAction === 'share'}
         isDisabled={isUnavailable}
+        maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
         onPress={() => shareDocument(buildDocument)}
       />
       <Button
@@ -25,6 +27,7 @@ export function DocumentButtons({ buildDocument, isDisabled = false }: DocumentB
         icon="printer"
         isLoading={pendingAction === 'print'}
         isDisabled={isUnavailable}
+        maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
         onPress={() => printDocument(buildDocument)}
       />
     </ButtonRow>

@@ -2,6 +2,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { RADII } from '@/constants/radii';
 import { SPACE } from '@/constants/spacing';
+import { FIXED_LAYOUT_MAX_FONT_SCALE } from '@/constants/typeScale';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import type { IconName } from './Icon';
@@ -21,7 +22,12 @@ export function AddTile({ label, onPress, icon = 'plus', style }: AddTileProps) 
   return (
     <SpringPressable aria-label={label} onPress={onPress} style={[styles.tile, style]}>
       <IconBadge icon={icon} size={44} />
-      <Text variant="label" tone="pine" isCentered>
+      <Text
+        variant="label"
+        tone="pine"
+        isCentered
+        maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
+      >
         {label}
       </Text>
     </SpringPressable>

@@ -8,6 +8,7 @@ import { createThemedStyles, useForegroundColor, type ForegroundTone } from '@/h
 import { Icon, type IconName } from './Icon';
 import { SpringPressable } from './SpringPressable';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 const LABEL_TONES = {
   primary: 'onFill',
@@ -48,6 +49,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const tone = LABEL_TONES[variant];
   const color = useForegroundColor(tone);
 
@@ -60,7 +62,9 @@ export function Button({
       style={[styles.button, isCompact && styles.compact, styles[variant], style]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={color} />}
-      {icon && !isLoading && <Icon name={icon} size={isCompact ? 16 : 18} tone={tone} />}
+      {icon && !isLoading && !isLargeText && (
+        <Icon name={icon} size={isCompact ? 16 : 18} tone={tone} />
+      )}
       <Text
         variant={isCompact ? 'label' : 'bodyStrong'}
         tone={tone}

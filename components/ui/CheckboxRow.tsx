@@ -5,16 +5,14 @@ import { RADII } from '@/constants/radii';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { Icon } from './Icon';
-import { RowContent, rowStyles } from './RowContent';
+import { RowContent, rowStyles, type RowContentProps } from './RowContent';
 import { SpringPressable } from './SpringPressable';
 
-type CheckboxRowProps = {
-  label: string;
-  description?: string;
+type CheckboxRowProps = Pick<RowContentProps, 'label' | 'description' | 'chips'> & {
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
   isDisabled?: boolean;
-  /** A chip or a control on the right, outside the pressable area. */
+  /** A picture or a control on the right, outside the pressable area. */
   trailing?: ReactNode;
 };
 
@@ -23,19 +21,21 @@ const BOX_SIZE = 24;
 export function CheckboxRow({
   label,
   description,
+  chips,
   isChecked,
   onChange,
   isDisabled,
   trailing,
 }: CheckboxRowProps) {
   const styles = useStyles();
+  const hints = [...(chips ?? []).map((chip) => chip.label), description];
   return (
     <View style={rowStyles.container}>
       <SpringPressable
         role="checkbox"
         aria-label={label}
         aria-checked={isChecked}
-        accessibilityHint={description}
+        accessibilityHint={hints.filter(Boolean).join(', ')}
         isDisabled={isDisabled}
         onPress={() => onChange(!isChecked)}
         style={[rowStyles.row, rowStyles.expanded]}
@@ -43,7 +43,7 @@ export function CheckboxRow({
         <View style={[styles.box, isChecked && styles.checked]}>
           {isChecked && <Icon name="check" size={16} tone="onFill" />}
         </View>
-        <RowContent label={label} description={description} />
+        <RowContent label={label} description={description} chips={chips} />
       </SpringPressable>
       {trailing && <View>{trailing}</View>}
     </View>

@@ -8,7 +8,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-type ChipProps = { label: string; tone?: Tone; icon?: IconName };
+export type ChipProps = { label: string; tone?: Tone; icon?: IconName };
 
 export function Chip({ label, tone = 'neutral', icon }: ChipProps) {
   const { tint, border } = useTheme().tones[tone];

@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/spacing';
+import { FIXED_LAYOUT_MAX_FONT_SCALE } from '@/constants/typeScale';
 
 import { Button, type ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
 import { SEVERITY_STYLES, type Severity } from './severity';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 export type MessageContentProps = {
   message: string;
@@ -13,10 +15,12 @@ export type MessageContentProps = {
   tone?: Severity;
   icon?: IconName;
   action?: ButtonAction;
+  /** Limits the font scale of a message that covers the screen instead of scrolling with it. */
+  isPinned?: boolean;
 };
 
-// The action wraps onto its own line when it would leave the text less than this.
-const MIN_TEXT_WIDTH = 150;
+// The action wraps onto its own line when it would leave the message less than this.
+const MIN_MESSAGE_WIDTH = 180;
 
 /** The inside of a banner or a toast. */
 export function MessageContent({
@@ -25,18 +29,28 @@ export function MessageContent({
   tone = 'info',
   icon,
   action,
+  isPinned = false,
 }: MessageContentProps) {
   const severityStyle = SEVERITY_STYLES[tone];
+  const scaleProps = { maxFontSizeMultiplier: isPinned ? FIXED_LAYOUT_MAX_FONT_SCALE : undefined };
+  const isStacked = useIsLargeText() && !isPinned;
+
   return (
     <View style={styles.row}>
-      <Icon name={icon ?? severityStyle.icon} size={18} tone={severityStyle.tone} />
-      <View style={styles.body}>
-        <View style={styles.texts}>
-          {title ? <Text variant="label">{title}</Text> : null}
-          <Text variant="small">{message}</Text>
+      <View style={[styles.message, !isStacked && styles.iconBesideTexts]}>
+        <Icon name={icon ?? severityStyle.icon} tone={severityStyle.tone} />
+        <View style={!isStacked && styles.texts}>
+          {title ? (
+            <Text variant="label" {...scaleProps}>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant="small" {...scaleProps}>
+            {message}
+          </Text>
         </View>
-        {action && <Button variant="text" isCompact {...action} />}
       </View>
+      {action && <Button variant="text" isCompact {...scaleProps} {...action} />}
     </View>
   );
 }
@@ -44,17 +58,13 @@ export function MessageContent({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.xs,
-  },
-  body: {
-    flex: 1,
-    flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
   },
-  texts: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH, paddingVertical: SPACE.sm },
+  message: { flexGrow: 1, flexBasis: MIN_MESSAGE_WIDTH, gap: SPACE.sm, paddingVertical: SPACE.sm },
+  iconBesideTexts: { flexDirection: 'row' },
+  texts: { flex: 1 },
 });

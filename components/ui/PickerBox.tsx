@@ -63,5 +63,5 @@ export function PickerBox({
 
 const styles = StyleSheet.create({
   button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.md, padding: SPACE.md },
-  value: { flex: 1 },
+  value: { flex: 1, minWidth: 0 },
 });

@@ -30,5 +30,5 @@ export function SectionHeading({ title, detail, action }: SectionHeadingProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
 });

@@ -55,6 +55,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     minWidth: MIN_TOUCH_SIZE,
     maxWidth: '100%',
     minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: SPACE.xs / 2,
     borderRadius: RADII.control,
   },
   chip: {

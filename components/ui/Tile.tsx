@@ -49,7 +49,11 @@ export function Tile({
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" tone="muted">
+            <Text
+              variant="caption"
+              tone="muted"
+              maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
+            >
               {subtitle}
             </Text>
           ) : null}

@@ -1,6 +1,7 @@
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { LargeTextProvider } from './LargeTextProvider';
 import { ToastHost } from './overlay/ToastHost';
 import { SheetHost } from './SheetHost';
 import { ThemeProvider, type ThemeProviderProps } from './ThemeProvider';
@@ -16,8 +17,10 @@ export function UiProvider({ appearance, children }: ThemeProviderProps) {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeProvider appearance={appearance}>
-          <SheetHost>{children}</SheetHost>
-          <ToastHost />
+          <LargeTextProvider>
+            <SheetHost>{children}</SheetHost>
+            <ToastHost />
+          </LargeTextProvider>
         </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

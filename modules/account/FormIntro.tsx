@@ -1,8 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-
-import { Mascot } from '@/components/Mascot';
+import { MascotRow } from '@/components/MascotRow';
 import { Text } from '@/components/ui/Text';
-import { SPACE } from '@/constants/spacing';
 import type { MascotScene } from '@/printables/mascot';
 
 type FormIntroProps = { scene: MascotScene; title: string; message: string };
@@ -12,21 +9,13 @@ const MASCOT_SIZE = 84;
 /** A row rather than a column, so that the fields below stay above the keyboard. */
 export function FormIntro({ scene, title, message }: FormIntroProps) {
   return (
-    <View style={styles.row}>
-      <Mascot scene={scene} size={MASCOT_SIZE} />
-      <View style={styles.texts}>
-        <Text variant="heading" headingLevel={2}>
-          {title}
-        </Text>
-        <Text variant="small" tone="muted">
-          {message}
-        </Text>
-      </View>
-    </View>
+    <MascotRow scene={scene} size={MASCOT_SIZE}>
+      <Text variant="heading" headingLevel={2}>
+        {title}
+      </Text>
+      <Text variant="small" tone="muted">
+        {message}
+      </Text>
+    </MascotRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingBottom: SPACE.xs },
-  texts: { flex: 1, gap: SPACE.xs },
-});

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useDispatch } from '@/components/useDispatch';
+import { FIXED_LAYOUT_MAX_FONT_SCALE } from '@/constants/typeScale';
 import type { Operation } from '@/domain/operations';
 import { useExclusiveTask } from '@/hooks/useExclusiveTask';
 import type { DocumentBuilder } from '@/services/documents/exportDocument';
@@ -35,12 +36,19 @@ export function GeneratedItemActions({
   return (
     <>
       <ButtonRow>
-        <Button label="Regenerate" icon="refresh-cw" variant="secondary" onPress={onRegenerate} />
+        <Button
+          label="Regenerate"
+          icon="refresh-cw"
+          variant="secondary"
+          maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
+          onPress={onRegenerate}
+        />
         <Button
           label={isSaved ? 'Saved' : 'Save'}
           icon={isSaved ? 'check' : 'bookmark'}
           variant="tinted"
           isDisabled={isSaved}
+          maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
           onPress={saveItem}
           style={styles.saveButton}
         />

@@ -7,6 +7,13 @@ import { formatList } from '@/domain/text';
 import { useChildren } from '@/hooks/useChildren';
 import { useFamilyData } from '@/hooks/useFamilyData';
 
+const MAX_LISTED_NAMES = 4;
+
+function describeChildren(names: string[]): string {
+  if (names.length === 0) return 'Ages, pets and foods';
+  return names.length > MAX_LISTED_NAMES ? `${names.length} children` : formatList(names);
+}
+
 export function FamilySection() {
   const navigation = useNavigation();
   const family = useFamilyData((data) => data.family);
@@ -33,7 +40,7 @@ export function FamilySection() {
         icon="smile"
         tone="gold"
         label="Children"
-        description={formatList(childNames) || 'Ages, pets and foods'}
+        description={describeChildren(childNames)}
         onPress={() => navigation.navigate('Children')}
       />
     </SettingsGroup>

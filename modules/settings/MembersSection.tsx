@@ -1,12 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
-import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
+import { RowContent, rowStyles } from '@/components/ui/RowContent';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
-import { Text } from '@/components/ui/Text';
-import { SPACE } from '@/constants/spacing';
 import { formatDate, toCalendarDate } from '@/domain/dates';
 import { findById } from '@/domain/familyData';
 import { MAX_COUNT } from '@/domain/limits';
@@ -26,24 +24,20 @@ export function MembersSection() {
     <>
       <SettingsGroup title={`Members · ${members.length} of ${MAX_COUNT.members}`}>
         {members.map(({ id, displayName, joinedAt }, index) => (
-          <View key={id} style={styles.row}>
+          <View key={id} style={rowStyles.row}>
             <Avatar name={displayName} index={index} />
-            <View style={styles.texts}>
-              <Text>{id === user.id ? `${displayName} (you)` : displayName}</Text>
-              <Text variant="small" tone="muted">
-                Joined {formatDate(toCalendarDate(new Date(joinedAt)), 'full')}
-              </Text>
-            </View>
-            <View>
-              {id === ownerId && <Chip label="Owner" tone="pine" />}
-              {id !== ownerId && user.id === ownerId && (
-                <IconButton
-                  icon="more-horizontal"
-                  label={`Manage ${displayName}`}
-                  onPress={() => setSelectedId(id)}
-                />
-              )}
-            </View>
+            <RowContent
+              label={id === user.id ? `${displayName} (you)` : displayName}
+              description={`Joined ${formatDate(toCalendarDate(new Date(joinedAt)), 'full')}`}
+              chips={id === ownerId ? [{ label: 'Owner', tone: 'pine' }] : []}
+            />
+            {id !== ownerId && user.id === ownerId && (
+              <IconButton
+                icon="more-horizontal"
+                label={`Manage ${displayName}`}
+                onPress={() => setSelectedId(id)}
+              />
+            )}
           </View>
         ))}
       </SettingsGroup>
@@ -53,8 +47,3 @@ export function MembersSection() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.md },
-  texts: { flex: 1 },
-});

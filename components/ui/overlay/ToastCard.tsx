@@ -13,7 +13,7 @@ export function ToastCard(content: MessageContentProps) {
   return (
     <View style={styles.column}>
       <View role="status" style={styles.card}>
-        <MessageContent {...content} />
+        <MessageContent isPinned {...content} />
       </View>
     </View>
   );

@@ -36,7 +36,12 @@ export function CalendarHeader({
           isDisabled={minDate !== undefined && !month.isAfter(minDate, 'month')}
           onPress={() => onMonthChange(month.subtract(1, 'month'))}
         />
-        <Text variant="bodyStrong" isCentered style={styles.cell}>
+        <Text
+          variant="bodyStrong"
+          isCentered
+          maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
+          style={styles.cell}
+        >
           {formatDate(toCalendarDate(month.toDate()), 'monthYear')}
         </Text>
         <IconButton

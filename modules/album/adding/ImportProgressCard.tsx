@@ -7,6 +7,7 @@ import { useDockInset } from '@/components/ui/useDockInset';
 import { GUTTER, READABLE_COLUMN } from '@/constants/layout';
 import { RADII } from '@/constants/radii';
 import { SPACE } from '@/constants/spacing';
+import { FIXED_LAYOUT_MAX_FONT_SCALE } from '@/constants/typeScale';
 import { formatCount } from '@/domain/text';
 import { createThemedStyles, useForegroundColor } from '@/hooks/useTheme';
 import type { ImportProgress } from '@/services/photos/photoStore';
@@ -24,7 +25,7 @@ export function ImportProgressCard({ completedCount, totalCount }: ImportProgres
       <View style={styles.card}>
         <ActivityIndicator aria-hidden color={color} />
         <View style={styles.body}>
-          <Text variant="label">
+          <Text variant="label" maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}>
             {isBatch ? `Adding photo ${completedCount + 1} of ${totalCount}…` : 'Adding photo…'}
           </Text>
           {isBatch && <ProgressBar label="Adding photos" value={completedCount} max={totalCount} />}

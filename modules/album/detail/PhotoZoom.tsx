@@ -4,6 +4,7 @@ import { ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-tool
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { PinnedFooter } from '@/components/ui/PinnedFooter';
+import { FIXED_LAYOUT_MAX_FONT_SCALE } from '@/constants/typeScale';
 
 import { FittedPhoto } from './FittedPhoto';
 import { PhotoStage } from './PhotoStage';
@@ -35,12 +36,14 @@ export function PhotoZoom({ photoId }: PhotoZoomProps) {
             label="Zoom out"
             icon="zoom-out"
             variant="secondary"
+            maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
             onPress={() => multiplyScale(1 / ZOOM_STEP_FACTOR)}
           />
           <Button
             label="Zoom in"
             icon="zoom-in"
             variant="secondary"
+            maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
             onPress={() => multiplyScale(ZOOM_STEP_FACTOR)}
           />
         </ButtonRow>

@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/spacing';
+import { FIXED_LAYOUT_MAX_FONT_SCALE } from '@/constants/typeScale';
 
 import { AddPhotoTile } from '../adding/AddPhotoTile';
 
@@ -19,7 +20,7 @@ export function AlbumShortcuts() {
         style={styles.tile}
       >
         <IconBadge icon="book-open" tone="gold" size={44} />
-        <Text variant="label" isCentered>
+        <Text variant="label" isCentered maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}>
           Keepsake book
         </Text>
       </Card>

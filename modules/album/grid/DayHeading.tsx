@@ -35,6 +35,6 @@ export function DayHeading({ row: { date, spotTitle, photoCount } }: DayHeadingP
 
 const styles = StyleSheet.create({
   heading: { paddingTop: SPACE.xl, paddingBottom: SPACE.sm },
-  titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.md },
-  title: { flex: 1 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.md },
+  title: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
+import { PictureRow } from '@/components/ui/PictureRow';
 import { Text } from '@/components/ui/Text';
 import { useConfirm } from '@/components/ui/useConfirm';
 import { useRequest } from '@/components/useRequest';
@@ -37,17 +38,18 @@ export function UnsentPhotoCard({ fileName, message, onDelete, onRetry }: Unsent
 
   return (
     <Card edgeTone="cranberry" style={styles.card}>
-      <View style={styles.summary}>
-        <View style={styles.thumbnail}>
-          <LocalImage fileName={fileName} contentFit="cover" />
-        </View>
-        <View style={styles.texts}>
-          <Text variant="bodyStrong">Only on this phone</Text>
-          <Text variant="small" tone="muted">
-            {message}
-          </Text>
-        </View>
-      </View>
+      <PictureRow
+        picture={
+          <View style={styles.thumbnail}>
+            <LocalImage fileName={fileName} contentFit="cover" />
+          </View>
+        }
+      >
+        <Text variant="bodyStrong">Only on this phone</Text>
+        <Text variant="small" tone="muted">
+          {message}
+        </Text>
+      </PictureRow>
       <ButtonRow>
         {onRetry && <Button label="Retry" variant="tinted" isCompact onPress={onRetry} />}
         <Button
@@ -64,7 +66,6 @@ export function UnsentPhotoCard({ fileName, message, onDelete, onRetry }: Unsent
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.md },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+
   thumbnail: { width: 64, height: 64, overflow: 'hidden', borderRadius: RADII.control },
-  texts: { flex: 1 },
 });

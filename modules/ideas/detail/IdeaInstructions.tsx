@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SettingsGroup } from '@/components/ui/SettingsGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
@@ -31,7 +30,7 @@ function PropRow({ name }: { name: string }) {
     <SettingsRow
       label={name}
       description={prop && `Or use: ${prop.substitute}`}
-      trailing={prop && !prop.isCommon && <Chip label="To buy" tone="gold" />}
+      chips={prop && !prop.isCommon ? [{ label: 'To buy', tone: 'gold' }] : []}
     />
   );
 }

@@ -6,6 +6,7 @@ import { listChoiceOptions } from '@/components/ui/choiceOption';
 import { SingleChoiceChips } from '@/components/ui/SingleChoiceChips';
 import { TextField } from '@/components/ui/TextField';
 import { TextListField } from '@/components/ui/TextListField';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { SPACE } from '@/constants/spacing';
 import { IDEA_CATEGORIES, MESS_LEVELS } from '@/domain/enums';
 import { MAX_COUNT, MAX_LENGTH } from '@/domain/limits';
@@ -24,6 +25,7 @@ const NUMBER_FIELDS = [
 export function IdeaForm({ form: { control } }: IdeaFormProps) {
   const { field: category } = useController({ control, name: 'category' });
   const { field: mess } = useController({ control, name: 'mess' });
+  const isLargeText = useIsLargeText();
 
   return (
     <>
@@ -71,9 +73,9 @@ export function IdeaForm({ form: { control } }: IdeaFormProps) {
         value={mess.value}
         onChange={mess.onChange}
       />
-      <View style={styles.numbers}>
+      <View style={[styles.numbers, !isLargeText && styles.row]}>
         {NUMBER_FIELDS.map((field) => (
-          <View key={field.name} style={styles.number}>
+          <View key={field.name} style={!isLargeText && styles.cell}>
             <TextField control={control} {...field} inputMode="numeric" />
           </View>
         ))}
@@ -83,6 +85,7 @@ export function IdeaForm({ form: { control } }: IdeaFormProps) {
 }
 
 const styles = StyleSheet.create({
-  numbers: { flexDirection: 'row', gap: SPACE.md },
-  number: { flex: 1 },
+  numbers: { gap: SPACE.md },
+  row: { flexDirection: 'row' },
+  cell: { flex: 1 },
 });

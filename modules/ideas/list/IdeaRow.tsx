@@ -1,8 +1,10 @@
 import { useWindowDimensions, View } from 'react-native';
 
 import { IdeaPicture } from '@/components/IdeaPicture';
+import { PictureRow } from '@/components/ui/PictureRow';
 import { SpringPressable } from '@/components/ui/SpringPressable';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { RADII } from '@/constants/radii';
 import { SPACE } from '@/constants/spacing';
 import { formatAgeRange, type CatalogIdea } from '@/domain/ideas';
@@ -19,16 +21,16 @@ const PICTURE_SHARE_OF_WIDTH = 0.27;
 
 export function IdeaRow({ idea, onPress }: IdeaRowProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const pictureSize = Math.min(
     MAX_PICTURE_SIZE,
     Math.round(useWindowDimensions().width * PICTURE_SHARE_OF_WIDTH),
   );
 
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, isLargeText && styles.stackedCard]}>
       <SpringPressable onPress={() => onPress(idea)} style={styles.body}>
-        <IdeaPicture ideaId={idea.id} size={pictureSize} />
-        <View style={styles.texts}>
+        <PictureRow picture={<IdeaPicture ideaId={idea.id} size={pictureSize} />}>
           <Text variant="eyebrow" tone="pine">
             {idea.familyId === null ? getKindLabel(idea) : `Ours · ${getKindLabel(idea)}`}
           </Text>
@@ -40,9 +42,11 @@ export function IdeaRow({ idea, onPress }: IdeaRowProps) {
             tone="muted"
           >{`${idea.minutes} min · ${formatAgeRange(idea)}`}</Text>
           <PlannedBadge ideaId={idea.id} />
-        </View>
+        </PictureRow>
       </SpringPressable>
-      <FavoriteButton ideaId={idea.id} label={`Favorite ${idea.title}`} variant="plain" />
+      <View style={isLargeText && styles.corner}>
+        <FavoriteButton ideaId={idea.id} label={`Favorite ${idea.title}`} variant="plain" />
+      </View>
     </View>
   );
 }
@@ -58,6 +62,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  texts: { flex: 1, gap: 2 },
+  stackedCard: { padding: SPACE.md },
+  body: { flex: 1 },
+  corner: { position: 'absolute', top: SPACE.md, right: SPACE.md },
 }));

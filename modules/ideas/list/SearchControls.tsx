@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { SearchBar } from '@/components/ui/SearchBar';
 import { SelectableChip } from '@/components/ui/SelectableChip';
+import { useIsLargeText } from '@/components/ui/useIsLargeText';
 import { GUTTER } from '@/constants/layout';
 import { SPACE } from '@/constants/spacing';
 
@@ -15,6 +16,7 @@ type SearchControlsProps = { search: IdeaSearch };
 
 export function SearchControls({ search }: SearchControlsProps) {
   const { typedText, filters, changeText, changeFilters } = search;
+  const isLargeText = useIsLargeText();
   // Set while the sheet is open, for Cancel to restore.
   const [previousFilters, setPreviousFilters] = useState<IdeaFilters | null>(null);
   const sheetFilterCount = countActiveFilters({ ...filters, fitsFamily: false, isFavorite: false });
@@ -28,7 +30,7 @@ export function SearchControls({ search }: SearchControlsProps) {
     <View style={styles.controls}>
       <SearchBar
         label="Search ideas"
-        placeholder="Search ideas or props"
+        placeholder={isLargeText ? undefined : 'Search ideas or props'}
         value={typedText}
         onChangeText={changeText}
       />

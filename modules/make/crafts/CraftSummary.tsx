@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Mascot } from '@/components/Mascot';
+import { MascotRow } from '@/components/MascotRow';
 import { Text } from '@/components/ui/Text';
 import { RADII } from '@/constants/radii';
 import { SPACE } from '@/constants/spacing';
@@ -23,27 +23,18 @@ export function CraftSummary({ childName, ageBand, interests, isCompact }: Craft
 
   return (
     <View style={styles.summary}>
-      <Mascot scene="make" size={isCompact ? COMPACT_MASCOT_SIZE : MASCOT_SIZE} />
-      <View style={styles.texts}>
+      <MascotRow scene="make" size={isCompact ? COMPACT_MASCOT_SIZE : MASCOT_SIZE}>
         <Text variant="heading" headingLevel={2} numberOfLines={3}>
           {childName ? `A craft for ${childName}` : 'Craft time'}
         </Text>
         <Text variant="small" tone="muted">
           Ages {ageBand} · {subject}
         </Text>
-      </View>
+      </MascotRow>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ tones }) => ({
-  summary: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    padding: SPACE.md,
-    borderRadius: RADII.card,
-    backgroundColor: tones.pine.tint,
-  },
-  texts: { flex: 1, gap: SPACE.xs },
+  summary: { padding: SPACE.md, borderRadius: RADII.card, backgroundColor: tones.pine.tint },
 }));

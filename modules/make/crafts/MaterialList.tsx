@@ -23,5 +23,5 @@ export function MaterialList({ materials }: MaterialListProps) {
 const styles = StyleSheet.create({
   list: { gap: SPACE.sm },
   row: { flexDirection: 'row', gap: SPACE.md },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

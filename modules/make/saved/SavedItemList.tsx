@@ -47,6 +47,7 @@ export function SavedItemList() {
           <SingleChoiceChips
             label="Show"
             isLabelHidden
+            isScrollable
             options={FILTER_OPTIONS}
             value={filter}
             onChange={setFilter}

@@ -1,8 +1,9 @@
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
+import { PictureRow } from '@/components/ui/PictureRow';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/spacing';
 import { formatDate } from '@/domain/dates';
@@ -25,16 +26,13 @@ export function DayOverview({ editor: { date, form, currentPlan } }: DayOverview
 
   return (
     <Card role="group" aria-label="Status" style={styles.card}>
-      <View style={styles.row}>
-        <DayThumbnail day={{ plan: { ideaId } }} size={PICTURE_SIZE} />
-        <View style={styles.texts}>
-          <Chip {...STATUS_APPEARANCE[getDayStatus(currentPlan, today)]} />
-          <Text variant="bodyStrong">Morning of {formatDate(date, 'short')}</Text>
-          <Text variant="small" tone="muted">
-            Set up the night before
-          </Text>
-        </View>
-      </View>
+      <PictureRow picture={<DayThumbnail day={{ plan: { ideaId } }} size={PICTURE_SIZE} />}>
+        <Chip {...STATUS_APPEARANCE[getDayStatus(currentPlan, today)]} />
+        <Text variant="bodyStrong">Morning of {formatDate(date, 'short')}</Text>
+        <Text variant="small" tone="muted">
+          Set up the night before
+        </Text>
+      </PictureRow>
       {currentPlan && (
         <StatusButtons
           planId={currentPlan.id}
@@ -48,6 +46,4 @@ export function DayOverview({ editor: { date, form, currentPlan } }: DayOverview
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.md, padding: SPACE.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  texts: { flex: 1, gap: 2 },
 });

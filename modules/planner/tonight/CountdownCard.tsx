@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Mascot } from '@/components/Mascot';
+import { MascotRow } from '@/components/MascotRow';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/spacing';
@@ -20,23 +20,20 @@ export function CountdownCard() {
 
   return (
     <Card role="region" aria-label="Countdown" style={styles.card}>
-      <View style={styles.row}>
-        <View style={styles.texts}>
-          <Text variant="eyebrow" tone="pine">
-            First night
+      <MascotRow scene="sleeping" size={MASCOT_SIZE} side="right">
+        <Text variant="eyebrow" tone="pine">
+          First night
+        </Text>
+        <Text variant="title" headingLevel={2}>
+          {formatCountdown(today, seasonStart)}
+        </Text>
+        <View>
+          <Text variant="small" tone="muted">
+            {elfName} arrives on
           </Text>
-          <Text variant="title" headingLevel={2}>
-            {formatCountdown(today, seasonStart)}
-          </Text>
-          <View>
-            <Text variant="small" tone="muted">
-              {elfName} arrives on
-            </Text>
-            <Text variant="label">{formatDate(seasonStart, 'full')}</Text>
-          </View>
+          <Text variant="label">{formatDate(seasonStart, 'full')}</Text>
         </View>
-        <Mascot scene="sleeping" size={MASCOT_SIZE} />
-      </View>
+      </MascotRow>
       <StorageSpotNote />
     </Card>
   );
@@ -44,6 +41,4 @@ export function CountdownCard() {
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  texts: { flex: 1, gap: SPACE.xs },
 });

@@ -34,10 +34,12 @@ export function TonightHeader({ date, status }: TonightHeaderProps) {
         For the morning of {formatDate(date, 'medium')}
       </Text>
       {assignee && (
-        <Chip
-          icon="user"
-          label={assignee.id === userId ? 'Your night' : `${assignee.displayName}’s night`}
-        />
+        <View style={styles.assignee}>
+          <Chip
+            icon="user"
+            label={assignee.id === userId ? 'Your night' : `${assignee.displayName}’s night`}
+          />
+        </View>
       )}
     </View>
   );
@@ -47,4 +49,5 @@ const styles = StyleSheet.create({
   header: { gap: 2 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.xs },
   heading: { flexGrow: 1 },
+  assignee: { paddingTop: SPACE.xs },
 });

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Mascot } from '@/components/Mascot';
 import { Icon } from '@/components/ui/Icon';
+import { PictureRow } from '@/components/ui/PictureRow';
 import { SpringPressable } from '@/components/ui/SpringPressable';
 import { Text } from '@/components/ui/Text';
 import { RADII } from '@/constants/radii';
-import { SPACE } from '@/constants/spacing';
 
 import { DayThumbnail } from '../days/DayThumbnail';
 import type { SeasonDay } from '../days/seasonDays';
@@ -21,6 +21,11 @@ export function TonightSpot({ day }: TonightSpotProps) {
   const { date, plan } = day;
   const title = plan?.spotTitle ?? 'Nothing planned yet';
   const detail = plan?.location ?? 'Take a suggestion, or tap here to write your own.';
+  const picture = plan ? (
+    <DayThumbnail day={day} size={PICTURE_SIZE} />
+  ) : (
+    <Mascot scene="planner" size={PICTURE_SIZE} />
+  );
 
   return (
     <SpringPressable
@@ -29,18 +34,15 @@ export function TonightSpot({ day }: TonightSpotProps) {
       onPress={() => navigation.navigate('DayEditor', { date })}
       style={styles.row}
     >
-      {plan ? (
-        <DayThumbnail day={day} size={PICTURE_SIZE} />
-      ) : (
-        <Mascot scene="planner" size={PICTURE_SIZE} />
-      )}
-      <View style={styles.texts}>
-        <Text variant="heading">{title}</Text>
-        {detail ? (
-          <Text variant="small" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
+      <View style={styles.summary}>
+        <PictureRow picture={picture}>
+          <Text variant="heading">{title}</Text>
+          {detail ? (
+            <Text variant="small" tone="muted">
+              {detail}
+            </Text>
+          ) : null}
+        </PictureRow>
       </View>
       <Icon name="chevron-right" size={18} tone="muted" />
     </SpringPressable>
@@ -49,5 +51,5 @@ export function TonightSpot({ day }: TonightSpotProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', borderRadius: RADII.control },
-  texts: { flex: 1, gap: 2, paddingLeft: SPACE.md },
+  summary: { flex: 1 },
 });

@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { IdeaPicture } from '@/components/IdeaPicture';
 import { Card } from '@/components/ui/Card';
+import { PictureRow } from '@/components/ui/PictureRow';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/spacing';
 import { formatDate } from '@/domain/dates';
@@ -17,17 +18,14 @@ const PICTURE_SIZE = 56;
 export function PastDayCard({ day: { date, plan, photos } }: PastDayCardProps) {
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
-        <IdeaPicture ideaId={plan?.ideaId ?? null} size={PICTURE_SIZE} />
-        <View style={styles.texts}>
-          <Text variant="caption" tone="muted">
-            {[formatDate(date, 'medium'), plan?.location].filter(Boolean).join(' · ')}
-          </Text>
-          <Text variant="subheading" headingLevel={3}>
-            {plan?.spotTitle ?? 'Photos'}
-          </Text>
-        </View>
-      </View>
+      <PictureRow picture={<IdeaPicture ideaId={plan?.ideaId ?? null} size={PICTURE_SIZE} />}>
+        <Text variant="caption" tone="muted">
+          {[formatDate(date, 'medium'), plan?.location].filter(Boolean).join(' · ')}
+        </Text>
+        <Text variant="subheading" headingLevel={3}>
+          {plan?.spotTitle ?? 'Photos'}
+        </Text>
+      </PictureRow>
       {plan?.elfNote ? <ElfNote text={plan.elfNote} /> : null}
       {photos.length > 0 && <PhotoStrip photos={photos} filter={{ dayDate: date }} />}
     </Card>
@@ -36,6 +34,4 @@ export function PastDayCard({ day: { date, plan, photos } }: PastDayCardProps) {
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  texts: { flex: 1 },
 });

@@ -6,6 +6,7 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/spacing';
+import { FIXED_LAYOUT_MAX_FONT_SCALE } from '@/constants/typeScale';
 import { formatCount } from '@/domain/text';
 import { buildKeepsakeDocument } from '@/printables/documents';
 
@@ -38,7 +39,12 @@ export function KeepsakeFooter({ keepsake }: KeepsakeFooterProps) {
     case 'idle':
       return (
         <>
-          <Text variant="small" tone="muted" isCentered>
+          <Text
+            variant="small"
+            tone="muted"
+            isCentered
+            maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
+          >
             {describeContents(keepsake)}
           </Text>
           <Button
@@ -52,7 +58,7 @@ export function KeepsakeFooter({ keepsake }: KeepsakeFooterProps) {
       return (
         <View style={styles.row}>
           <View style={styles.progress}>
-            <Text variant="label">
+            <Text variant="label" maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}>
               Adding photos: {build.finishedCount} of {build.totalCount}
             </Text>
             <ProgressBar label="Adding photos" value={build.finishedCount} max={build.totalCount} />
@@ -75,7 +81,13 @@ export function KeepsakeFooter({ keepsake }: KeepsakeFooterProps) {
       const book = { ...cover, ...toPrintablePages(build.contents, build.loadedPhotos) };
       return (
         <>
-          <Text variant="small" tone="pine" isCentered aria-live="polite">
+          <Text
+            variant="small"
+            tone="pine"
+            isCentered
+            aria-live="polite"
+            maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
+          >
             {describeResult(build)}
           </Text>
           <DocumentButtons buildDocument={(setup) => buildKeepsakeDocument(book, setup)} />

@@ -1,7 +1,8 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
-import { RowContent } from '@/components/ui/RowContent';
+import { PictureRow } from '@/components/ui/PictureRow';
+import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { GUTTER } from '@/constants/layout';
 import { SPACE } from '@/constants/spacing';
@@ -21,8 +22,12 @@ function MissingPhotoRow({ photo, reason }: MissingPhoto) {
   const label = [formatDate(getAlbumDate(photo), 'short'), spotTitle].filter(Boolean).join(': ');
   return (
     <View accessible style={styles.row}>
-      <PhotoThumbnail photo={photo} size={THUMBNAIL_SIZE} />
-      <RowContent label={label} description={reason} />
+      <PictureRow picture={<PhotoThumbnail photo={photo} size={THUMBNAIL_SIZE} />}>
+        <Text>{label}</Text>
+        <Text variant="small" tone="muted">
+          {reason}
+        </Text>
+      </PictureRow>
     </View>
   );
 }
@@ -48,5 +53,5 @@ export function MissingPhotoList({ missingPhotos }: MissingPhotoListProps) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, paddingTop: SPACE.xs, paddingBottom: SPACE.lg },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingTop: SPACE.lg },
+  row: { paddingTop: SPACE.lg },
 });

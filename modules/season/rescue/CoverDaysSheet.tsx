@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { CheckboxRow } from '@/components/ui/CheckboxRow';
-import { Chip } from '@/components/ui/Chip';
+import { Divider } from '@/components/ui/Divider';
 import { Sheet } from '@/components/ui/Sheet';
 import { SheetList } from '@/components/ui/SheetList';
 import { useDispatch } from '@/components/useDispatch';
@@ -22,6 +22,8 @@ import { useNoteNames } from '../useNoteNames';
 import { listComingDays, listCoverableDates, type BreakScene, type ComingDay } from './breakScenes';
 
 type CoverDaysSheetProps = { scene: BreakScene; onClose: () => void };
+
+const TONIGHT_CHIP = { label: 'Tonight', tone: 'gold' } as const;
 
 export function CoverDaysSheet({ scene: { ideaId, title }, onClose }: CoverDaysSheetProps) {
   const dispatch = useDispatch();
@@ -49,7 +51,7 @@ export function CoverDaysSheet({ scene: { ideaId, title }, onClose }: CoverDaysS
   function renderDay({ item: { date, plan, isDone } }: { item: ComingDay }) {
     const isChecked = dates.includes(date);
     const planText = plan && (isChecked ? `Replaces “${plan.spotTitle}”` : plan.spotTitle);
-    const tonightChip = date === tonightDate && <Chip label="Tonight" tone="gold" />;
+    const tonightChips = date === tonightDate ? [TONIGHT_CHIP] : [];
     return (
       <CheckboxRow
         label={formatDate(date, 'medium')}
@@ -57,7 +59,7 @@ export function CoverDaysSheet({ scene: { ideaId, title }, onClose }: CoverDaysS
         isChecked={isChecked}
         isDisabled={isDone}
         onChange={() => setSelectedDates((current) => setMembership(current, date, !isChecked))}
-        trailing={isDone ? <Chip label="Done" icon="check" /> : tonightChip}
+        chips={isDone ? [{ label: 'Done', icon: 'check' }] : tonightChips}
       />
     );
   }
@@ -75,7 +77,12 @@ export function CoverDaysSheet({ scene: { ideaId, title }, onClose }: CoverDaysS
         onPress: () => runExclusively(coverDays),
       }}
     >
-      <SheetList data={days} keyExtractor={(day) => day.date} renderItem={renderDay} />
+      <SheetList
+        data={days}
+        keyExtractor={(day) => day.date}
+        renderItem={renderDay}
+        ItemSeparatorComponent={Divider}
+      />
     </Sheet>
   );
 }

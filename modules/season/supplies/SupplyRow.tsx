@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { CheckboxRow } from '@/components/ui/CheckboxRow';
-import { Chip } from '@/components/ui/Chip';
 import { useDispatch } from '@/components/useDispatch';
 import { SPACE } from '@/constants/spacing';
 import { addDays, type CalendarDate } from '@/domain/dates';
@@ -36,9 +35,9 @@ export function SupplyRow({ supply, today }: SupplyRowProps) {
         description={describeSupply(supply)}
         isChecked={isReady}
         onChange={setReady}
-        trailing={
-          <Chip label={formatRelativeNight(date, today)} tone={isReady ? 'neutral' : pendingTone} />
-        }
+        chips={[
+          { label: formatRelativeNight(date, today), tone: isReady ? 'neutral' : pendingTone },
+        ]}
       />
     </Card>
   );
