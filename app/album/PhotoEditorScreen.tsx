@@ -1,4 +1,4 @@
-import { Button } from '@/components/ui/Button';
+import { SubmitFooter } from '@/components/SubmitFooter';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import type { ScreenProps } from '@/constants/routes';
 import { PhotoForm, usePhotoEditor } from '@/modules/album';
@@ -9,7 +9,13 @@ export function PhotoEditorScreen({ route }: ScreenProps<'PhotoEditor'>) {
     <DetailScreen
       title="Edit photo"
       footer={
-        <Button label="Save" isLoading={isSubmitting} isDisabled={!photo} onPress={submitForm} />
+        <SubmitFooter
+          control={control}
+          label="Save"
+          isLoading={isSubmitting}
+          isDisabled={!photo}
+          onPress={submitForm}
+        />
       }
     >
       <PhotoForm control={control} photo={photo} />

@@ -1,4 +1,4 @@
-import { Button } from '@/components/ui/Button';
+import { SubmitFooter } from '@/components/SubmitFooter';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { IconButton } from '@/components/ui/IconButton';
 import type { ScreenProps } from '@/constants/routes';
@@ -23,7 +23,8 @@ export function ChildEditorScreen({ route }: ScreenProps<'ChildEditor'>) {
         )
       }
       footer={
-        <Button
+        <SubmitFooter
+          control={form.control}
           label="Save"
           isLoading={isSubmitting}
           isDisabled={isDeletedElsewhere}

@@ -1,4 +1,4 @@
-import { Button } from '@/components/ui/Button';
+import { SubmitFooter } from '@/components/SubmitFooter';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { FamilyFields, useFamilyEditor } from '@/modules/family';
 
@@ -7,7 +7,14 @@ export function FamilyDetailsScreen() {
   return (
     <DetailScreen
       title="Family details"
-      footer={<Button label="Save" isLoading={isSubmitting} onPress={submitForm} />}
+      footer={
+        <SubmitFooter
+          control={form.control}
+          label="Save"
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
+      }
     >
       <FamilyFields form={form} />
     </DetailScreen>

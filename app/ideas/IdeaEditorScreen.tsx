@@ -1,3 +1,4 @@
+import { SubmitFooter } from '@/components/SubmitFooter';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import type { ScreenProps } from '@/constants/routes';
@@ -10,7 +11,14 @@ export function IdeaEditorScreen({ route }: ScreenProps<'IdeaEditor'>) {
   return (
     <DetailScreen
       title={ideaId ? 'Edit idea' : 'New idea'}
-      footer={<Button label="Save idea" isLoading={isSubmitting} onPress={submitForm} />}
+      footer={
+        <SubmitFooter
+          control={form.control}
+          label="Save idea"
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
+      }
     >
       <IdeaForm form={form} />
       {ideaId !== undefined && (

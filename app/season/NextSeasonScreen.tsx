@@ -1,4 +1,4 @@
-import { Button } from '@/components/ui/Button';
+import { SubmitFooter } from '@/components/SubmitFooter';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { NextSeasonFields, useNextSeasonForm } from '@/modules/season';
 
@@ -7,7 +7,14 @@ export function NextSeasonScreen() {
   return (
     <DetailScreen
       title="Next season"
-      footer={<Button label="Start next season" isLoading={isSubmitting} onPress={submitForm} />}
+      footer={
+        <SubmitFooter
+          control={form.control}
+          label="Start next season"
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
+      }
     >
       <NextSeasonFields form={form} />
     </DetailScreen>

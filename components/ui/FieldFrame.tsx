@@ -14,7 +14,11 @@ export type FieldTexts = {
   error?: string;
 };
 
-type FieldFrameProps = FieldTexts & { counter?: string; children: ReactNode };
+type FieldFrameProps = FieldTexts & {
+  counter?: string;
+  isOverLimit?: boolean;
+  children: ReactNode;
+};
 
 /** A label above a control, and its error or hint below. */
 export function FieldFrame({
@@ -23,6 +27,7 @@ export function FieldFrame({
   hint,
   error,
   counter,
+  isOverLimit = false,
   children,
 }: FieldFrameProps) {
   useAnnouncement(error);
@@ -34,7 +39,7 @@ export function FieldFrame({
             {label}
           </Text>
           {counter ? (
-            <Text variant="caption" tone="muted">
+            <Text variant="caption" tone={isOverLimit ? 'cranberry' : 'muted'}>
               {counter}
             </Text>
           ) : null}
@@ -58,5 +63,5 @@ export function FieldFrame({
 const styles = StyleSheet.create({
   field: { gap: SPACE.sm },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: 0 },
 });

@@ -1,13 +1,15 @@
 import { useState } from 'react';
 
+import { countCodePoints } from '@/domain/text';
+
 import { FieldFrame, type FieldTexts } from './FieldFrame';
 import { IconButton } from './IconButton';
 import { InputBox, type InputBoxProps } from './InputBox';
 
 export type TextBoxProps = InputBoxProps &
   FieldTexts & {
-    /** Shows the length beside `maxLength`. */
-    hasCounter?: boolean;
+    /** Shows a counter. Unlike `maxLength`, it never cuts off the end of a pasted text. */
+    lengthLimit?: number;
     isPassword?: boolean;
     /** Labels the return key "next" and keeps the keyboard open: `() => setFocus('password')`. */
     onNext?: () => void;
@@ -19,13 +21,13 @@ export function TextBox({
   isLabelHidden,
   hint,
   error,
-  hasCounter = false,
+  lengthLimit,
   isPassword = false,
   onNext,
   ...inputProps
 }: TextBoxProps) {
   const [isRevealed, setIsRevealed] = useState(false);
-  const { value = '', maxLength } = inputProps;
+  const length = countCodePoints(inputProps.value ?? '');
 
   const passwordProps: InputBoxProps = {
     secureTextEntry: !isRevealed,
@@ -53,7 +55,8 @@ export function TextBox({
       isLabelHidden={isLabelHidden}
       hint={hint}
       error={error}
-      counter={hasCounter && maxLength ? `${value.length}/${maxLength}` : undefined}
+      counter={lengthLimit ? `${length}/${lengthLimit}` : undefined}
+      isOverLimit={lengthLimit !== undefined && length > lengthLimit}
     >
       <InputBox
         aria-label={label}

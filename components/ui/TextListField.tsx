@@ -13,7 +13,6 @@ type TextListFieldProps<Values extends FieldValues, Output> = FormFieldProps<Val
   itemLabel: string;
   placeholder?: string;
   maxCount?: number;
-  maxLength?: number;
   multiline?: boolean;
 };
 

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { FormError } from '@/components/FormError';
 import { Banner } from '@/components/ui/Banner';
 import { DateField } from '@/components/ui/DateField';
 import { TextField } from '@/components/ui/TextField';
@@ -28,12 +27,11 @@ export function PhotoForm({ control, photo }: PhotoFormProps) {
         label="Note"
         placeholder="What did they say when they found it?"
         multiline
-        hasCounter
-        maxLength={MAX_LENGTH.photoNote}
+
+        lengthLimit={MAX_LENGTH.photoNote}
       />
       <DateField control={control} name="takenOn" label="Date taken" />
       <LinkedDayField control={control} />
-      <FormError control={control} />
     </>
   );
 }

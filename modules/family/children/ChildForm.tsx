@@ -1,6 +1,5 @@
 import { useController } from 'react-hook-form';
 
-import { FormError } from '@/components/FormError';
 import { Banner } from '@/components/ui/Banner';
 import { listChoiceOptions } from '@/components/ui/choiceOption';
 import { MultipleChoiceChips } from '@/components/ui/MultipleChoiceChips';
@@ -29,7 +28,6 @@ export function ChildForm({ form, isDeletedElsewhere }: ChildFormProps) {
           message="Someone in your family deleted this profile, so it can’t be saved."
         />
       )}
-      <FormError control={control} />
       <TextField
         control={control}
         name="name"

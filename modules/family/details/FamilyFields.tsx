@@ -1,6 +1,5 @@
 import type { UseFormReturn } from 'react-hook-form';
 
-import { FormError } from '@/components/FormError';
 import { TextField } from '@/components/ui/TextField';
 import type { FamilyDetails } from '@/domain/inputs';
 
@@ -31,7 +30,6 @@ export function FamilyFields({ form }: FamilyFieldsProps) {
         enterKeyHint="done"
       />
       <SeasonFields form={form} />
-      <FormError control={form.control} />
     </>
   );
 }

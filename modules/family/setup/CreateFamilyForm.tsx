@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
+import { FormError } from '@/components/FormError';
 import { Button } from '@/components/ui/Button';
 import { useFormSubmit } from '@/components/useFormSubmit';
 import { familyDetailsSchema } from '@/domain/inputs';
@@ -22,6 +23,7 @@ export function CreateFamilyForm() {
   return (
     <>
       <FamilyFields form={form} />
+      <FormError control={form.control} />
       <Button label="Create family" isLoading={isSubmitting} onPress={submitForm} />
     </>
   );

@@ -1,7 +1,6 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { FormError } from '@/components/FormError';
 import { listChoiceOptions } from '@/components/ui/choiceOption';
 import { SingleChoiceChips } from '@/components/ui/SingleChoiceChips';
 import { TextField } from '@/components/ui/TextField';
@@ -29,7 +28,6 @@ export function IdeaForm({ form: { control } }: IdeaFormProps) {
 
   return (
     <>
-      <FormError control={control} />
       <TextField
         control={control}
         name="title"
@@ -63,8 +61,8 @@ export function IdeaForm({ form: { control } }: IdeaFormProps) {
         name="elfNote"
         label="Elf note"
         hint="Write {children} or {elf} and the names are filled in."
-        maxLength={MAX_LENGTH.elfNote}
-        hasCounter
+        lengthLimit={MAX_LENGTH.elfNote}
+
         multiline
       />
       <SingleChoiceChips

@@ -13,7 +13,18 @@ import type { DayEditor } from './useDayEditor';
 
 type PickIdeaButtonProps = { editor: DayEditor };
 
-const TEXT_FIELDS = ['spotTitle', 'location', 'elfNote'] as const;
+const TEXT_FIELDS = ['spotTitle', 'location', 'newProp', 'elfNote'] as const;
+
+/** An earlier pick leaves fields dirty too, but untouched. */
+function hasTypedText({ getFieldState }: DayEditor['form']): boolean {
+  const hasAddedProp = getFieldState('newProp').isTouched && getFieldState('props').isDirty;
+  return (
+    hasAddedProp ||
+    TEXT_FIELDS.map((name) => getFieldState(name)).some(
+      ({ isDirty, isTouched }) => isDirty && isTouched,
+    )
+  );
+}
 
 export function PickIdeaButton({ editor: { date, form } }: PickIdeaButtonProps) {
   const [isPicking, setIsPicking] = useState(false);
@@ -22,11 +33,7 @@ export function PickIdeaButton({ editor: { date, form } }: PickIdeaButtonProps) 
 
   async function applyIdea(idea: CatalogIdea) {
     setIsPicking(false);
-    // An earlier pick leaves fields dirty too, but untouched.
-    const hasTypedText = TEXT_FIELDS.map((name) => form.getFieldState(name)).some(
-      ({ isDirty, isTouched }) => isDirty && isTouched,
-    );
-    if (hasTypedText) {
+    if (hasTypedText(form)) {
       const isConfirmed = await confirm({
         title: 'Replace what you wrote?',
         message: `“${idea.title}” comes with its own title, location, props and note.`,

@@ -7,9 +7,9 @@ import { StepList } from '@/components/ui/StepList';
 import { TextField } from '@/components/ui/TextField';
 import { TimeField } from '@/components/ui/TimeField';
 import { formatTime } from '@/domain/dates';
+import { MAX_LENGTH } from '@/domain/limits';
 import { useFamilyData } from '@/hooks/useFamilyData';
 
-import { NoteField } from './NoteField';
 import { PickIdeaButton } from './PickIdeaButton';
 import { PropsField } from './PropsField';
 import type { DayEditor } from './useDayEditor';
@@ -50,7 +50,14 @@ export function PlanFields({ editor }: PlanFieldsProps) {
           </FieldFrame>
         )}
         <PropsField form={form} />
-        <NoteField control={control} />
+        <TextField
+          control={control}
+          name="elfNote"
+          label="Elf note"
+          placeholder="What does your elf have to say?"
+          multiline
+          lengthLimit={MAX_LENGTH.elfNote}
+        />
         <TimeField
           control={control}
           name="reminderTime"

@@ -2,7 +2,7 @@ import isDeepEqual from 'fast-deep-equal';
 
 import { setFormFailure } from '@/components/setFormFailure';
 import { showToast } from '@/components/ui/showToast';
-import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
+import { useConfirmDiscard, useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { useDispatch } from '@/components/useDispatch';
 import { useShareText } from '@/components/useShareText';
 import { formatDate, toCalendarDate, type CalendarDate } from '@/domain/dates';
@@ -29,6 +29,7 @@ export function useDayEditor(date: CalendarDate) {
   const runExclusively = useExclusiveTask();
   const { form, isDirty, openedPlan, currentPlan } = usePlanForm(date);
   const leaveScreen = useDiscardGuard(isDirty);
+  const confirmDiscard = useConfirmDiscard(isDirty);
 
   async function saveValues(values: PlanFormValues, onSaved: () => void) {
     const operation = createSaveOperation(values, {
@@ -78,7 +79,9 @@ export function useDayEditor(date: CalendarDate) {
     /** For an action on the stored plan: saves any edits, stays open, and calls `onSaved`. */
     saveBefore: (onSaved: () => void) =>
       runExclusively(form.handleSubmit((values) => saveValues(values, onSaved))),
-    deletePlan: (plan: DayPlan) => runExclusively(() => clearAndLeave(plan)),
+    /** Asks about unsaved edits, since Undo restores only the stored plan. */
+    deletePlan: (plan: DayPlan) =>
+      void confirmDiscard(() => runExclusively(() => clearAndLeave(plan))),
     sharePlan,
     leaveScreen,
   };

@@ -26,8 +26,8 @@ export function LetterFields({ editor }: LetterFieldsProps) {
         label="Letter"
         hint="Change anything you like. It always fits on one page."
         multiline
-        hasCounter
-        maxLength={MAX_LETTER_LENGTH}
+
+        lengthLimit={MAX_LETTER_LENGTH}
       />
     </>
   );

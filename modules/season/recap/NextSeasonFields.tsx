@@ -1,6 +1,5 @@
 import type { UseFormReturn } from 'react-hook-form';
 
-import { FormError } from '@/components/FormError';
 import { Banner } from '@/components/ui/Banner';
 import type { FamilyDetails } from '@/domain/inputs';
 import { SeasonFields } from '@/modules/family';
@@ -25,7 +24,6 @@ export function NextSeasonFields({ form }: NextSeasonFieldsProps) {
         title="Nothing is deleted"
         message="Children, favorites, your own ideas, photos and saved items all stay. The season that ended moves to Past seasons."
       />
-      <FormError control={form.control} />
     </>
   );
 }

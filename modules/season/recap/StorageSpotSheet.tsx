@@ -41,7 +41,7 @@ export function StorageSpotSheet({ onClose }: StorageSpotSheetProps) {
         name="storageSpot"
         label="Hiding place"
         placeholder="Like “Blue suitcase in the attic”"
-        maxLength={MAX_LENGTH.storageSpot}
+        lengthLimit={MAX_LENGTH.storageSpot}
         enterKeyHint="done"
         onSubmitEditing={submitForm}
       />
