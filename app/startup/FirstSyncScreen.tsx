@@ -1,3 +1,4 @@
+import { Mascot } from '@/components/Mascot';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { useManualSync } from '@/hooks/useManualSync';
@@ -5,6 +6,8 @@ import { useSessionState } from '@/hooks/useSessionState';
 import { AccountFooter } from '@/modules/account';
 
 import { ErrorScreen } from './ErrorScreen';
+
+const MASCOT_SIZE = 168;
 
 /** Shown until the family's data has reached this device for the first time. */
 export function FirstSyncScreen() {
@@ -24,7 +27,10 @@ export function FirstSyncScreen() {
   }
   return (
     <ScreenFrame>
-      <LoadingState label="Getting your family’s plan…" />
+      <LoadingState
+        label="Getting your family’s plan…"
+        picture={<Mascot scene="planner" size={MASCOT_SIZE} />}
+      />
     </ScreenFrame>
   );
 }

@@ -5,11 +5,14 @@ import type { DocumentBuilder } from '@/services/documents/exportDocument';
 
 import { useDocumentExport } from './useDocumentExport';
 
-type DocumentButtonsProps = { buildDocument: DocumentBuilder; isDisabled?: boolean };
+type DocumentButtonsProps = {
+  /** Null disables the buttons. */
+  buildDocument: DocumentBuilder | null;
+};
 
-export function DocumentButtons({ buildDocument, isDisabled = false }: DocumentButtonsProps) {
+export function DocumentButtons({ buildDocument }: DocumentButtonsProps) {
   const { pendingAction, printDocument, shareDocument } = useDocumentExport();
-  const isUnavailable = isDisabled || pendingAction !== null;
+  const isUnavailable = buildDocument === null || pendingAction !== null;
 
   return (
     <ButtonRow>
@@ -20,7 +23,7 @@ export function DocumentButtons({ buildDocument, isDisabled = false }: DocumentB
         isLoading={pendingAction === 'share'}
         isDisabled={isUnavailable}
         maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
-        onPress={() => shareDocument(buildDocument)}
+        onPress={() => buildDocument && shareDocument(buildDocument)}
       />
       <Button
         label="Print"
@@ -28,7 +31,7 @@ export function DocumentButtons({ buildDocument, isDisabled = false }: DocumentB
         isLoading={pendingAction === 'print'}
         isDisabled={isUnavailable}
         maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
-        onPress={() => printDocument(buildDocument)}
+        onPress={() => buildDocument && printDocument(buildDocument)}
       />
     </ButtonRow>
   );

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/spacing';
@@ -5,13 +6,14 @@ import { useForegroundColor } from '@/hooks/useTheme';
 
 import { Text } from './Text';
 
-type LoadingStateProps = { label: string };
+type LoadingStateProps = { label: string; picture?: ReactNode };
 
-export function LoadingState({ label }: LoadingStateProps) {
+export function LoadingState({ label, picture }: LoadingStateProps) {
   const color = useForegroundColor('pine');
   return (
     <View accessible role="progressbar" aria-label={label} aria-busy style={styles.container}>
-      <ActivityIndicator aria-hidden size="large" color={color} />
+      {picture}
+      <ActivityIndicator aria-hidden size={picture ? 'small' : 'large'} color={color} />
       <Text variant="small" tone="muted" isCentered>
         {label}
       </Text>
@@ -20,5 +22,11 @@ export function LoadingState({ label }: LoadingStateProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: 'center', gap: SPACE.md, padding: SPACE.xxl },
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.md,
+    padding: SPACE.xxl,
+  },
 });

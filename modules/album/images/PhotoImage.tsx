@@ -5,6 +5,7 @@ import { usePhotoState } from '@/hooks/usePhotoState';
 
 import { LocalImage } from './LocalImage';
 import { RemoteImage } from './RemoteImage';
+import { UnavailableImage } from './UnavailableImage';
 
 type PhotoImageProps = { photo: Photo; isFullSize?: boolean; contentFit?: ImageContentFit };
 
@@ -21,7 +22,12 @@ export function PhotoImage({ photo, isFullSize = false, contentFit = 'cover' }: 
   return (
     <>
       {/* Under the full image too: it loads first, and offline it may be the only one cached. */}
-      <RemoteImage key={thumbUrl} url={thumbUrl} contentFit={contentFit} />
+      <RemoteImage
+        key={thumbUrl}
+        url={thumbUrl}
+        contentFit={contentFit}
+        fallback={<UnavailableImage hasMessage={isFullSize} />}
+      />
       {isFullSize && <RemoteImage key={mediaUrl} url={mediaUrl} contentFit={contentFit} />}
     </>
   );

@@ -1,5 +1,5 @@
 import { Image, type ImageContentFit } from 'expo-image';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useServices } from '@/hooks/useServices';
@@ -9,12 +9,14 @@ type RemoteImageProps = {
   /** A photo's `mediaUrl` or `thumbUrl`. Pass it as `key` too, which resets the retries. */
   url: string;
   contentFit: ImageContentFit;
+  /** Shown from a failed download until the next attempt. */
+  fallback?: ReactNode;
 };
 
 const INITIAL_RETRY_DELAY_MS = 1_000;
 
 /** Fills its parent. The cache key holds no host or token, so it stays valid across sessions. */
-export function RemoteImage({ url, contentFit }: RemoteImageProps) {
+export function RemoteImage({ url, contentFit, fallback }: RemoteImageProps) {
   const { session } = useServices();
   const [retryCount, setRetryCount] = useState(0);
   const [hasFailed, setHasFailed] = useState(false);
@@ -33,9 +35,10 @@ export function RemoteImage({ url, contentFit }: RemoteImageProps) {
     return () => clearTimeout(timer);
   }, [canRetry, retryCount]);
 
+  if (hasFailed) return fallback;
+
   return (
     <Image
-      key={retryCount}
       accessibilityLabel=""
       source={source}
       contentFit={contentFit}

@@ -26,7 +26,7 @@ export function SavedItemFrame({ item, buildDocument, ...bodyProps }: SavedItemF
     <DetailScreen
       title={isCraft(item) ? 'Saved craft' : formatColoringTitle(item)}
       iconActions={<DeleteItemButton item={item} onConfirm={() => navigation.goBack()} />}
-      footer={buildDocument && <DocumentButtons buildDocument={buildDocument} />}
+      footer={<DocumentButtons buildDocument={buildDocument} />}
       {...bodyProps}
     />
   );
