@@ -7,6 +7,7 @@ import { useFamilyData } from '@/hooks/useFamilyData';
 import { useIdeaCatalog } from '@/hooks/useIdeaCatalog';
 import { useToday } from '@/hooks/useToday';
 
+import { sortForBrowsing } from './ideaOrder';
 import { NO_FILTERS, searchIdeas, type IdeaFilters } from './ideaSearch';
 
 const SEARCH_DEBOUNCE_MS = 200;
@@ -14,7 +15,7 @@ const SEARCH_DEBOUNCE_MS = 200;
 export type IdeaSearch = ReturnType<typeof useIdeaSearch>;
 
 export function useIdeaSearch(initialFilters: Partial<IdeaFilters> = {}) {
-  const catalog = useIdeaCatalog();
+  const catalog = sortForBrowsing(useIdeaCatalog());
   const family = useFamilyData((data) => data.family);
   const children = useFamilyData((data) => data.children);
   const currentYear = getYear(useToday());
