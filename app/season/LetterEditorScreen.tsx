@@ -1,3 +1,4 @@
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import type { ScreenProps } from '@/constants/routes';
@@ -9,7 +10,17 @@ export function LetterEditorScreen({ route }: ScreenProps<'LetterEditor'>) {
   return (
     <DetailScreen
       title={LETTER_TITLES[occasion]}
-      footer={<Button label="Preview and print" icon="eye" onPress={editor.openPreview} />}
+      footer={
+        <>
+          {editor.failure && <Banner tone="error" isPinned message={editor.failure.message} />}
+          <Button
+            label="Preview and print"
+            icon="eye"
+            isDisabled={editor.error !== undefined}
+            onPress={editor.openPreview}
+          />
+        </>
+      }
     >
       <LetterFields editor={editor} />
     </DetailScreen>

@@ -6,6 +6,8 @@ import {
   createParent,
   createPlan,
   expect,
+  fillFields,
+  getField,
   getPreview,
   openApp,
   sendOperation,
@@ -76,7 +78,7 @@ test('an arrival letter has the family’s names and prints as edited', async ({
   expect((await takePrintedDocument(page)).html).toContain('Hello to the hamster.');
 });
 
-test('an edited letter is not lost without a question', async ({ page }) => {
+test('an edited letter is not replaced without a question', async ({ page }) => {
   await openApp(page, { user: await createParent() });
   await clickButtons(page, 'Print', 'Goodbye letter');
   await expect(page.getByRole('radio', { name: 'Until next year' })).toBeChecked();
@@ -84,6 +86,17 @@ test('an edited letter is not lost without a question', async ({ page }) => {
   await letter.fill('See you soon!');
 
   await page.getByRole('radio', { name: 'Last goodbye' }).click();
-  await clickButtons(page, 'Keep editing', 'Back', 'Keep editing');
+  await clickButtons(page, 'Keep editing');
   await expect(letter).toHaveValue('See you soon!');
+});
+
+test('an edited letter survives a restart', async ({ page }) => {
+  await openApp(page, { user: await createParent() });
+  await clickButtons(page, 'Print', 'Goodbye letter');
+  await fillFields(page, { Letter: 'See you soon!' });
+  await clickButtons(page, 'Back');
+
+  await page.reload();
+  await clickButtons(page, 'Print', 'Goodbye letter');
+  await expect(getField(page, 'Letter')).toHaveValue('See you soon!');
 });

@@ -1,6 +1,6 @@
 import { Banner } from '@/components/ui/Banner';
 import { SingleChoiceChips } from '@/components/ui/SingleChoiceChips';
-import { TextField } from '@/components/ui/TextField';
+import { TextBox } from '@/components/ui/TextBox';
 import { MAX_LETTER_LENGTH } from '@/printables/documents';
 
 import type { LetterEditor } from './useLetterEditor';
@@ -8,7 +8,8 @@ import type { LetterEditor } from './useLetterEditor';
 type LetterFieldsProps = { editor: LetterEditor };
 
 export function LetterFields({ editor }: LetterFieldsProps) {
-  const { control, letters, letterId, selectLetter } = editor;
+  const { letters, letterId, text, error, isLoaded, changeText, selectLetter } = editor;
+  if (!isLoaded) return null;
   return (
     <>
       <SingleChoiceChips
@@ -20,11 +21,12 @@ export function LetterFields({ editor }: LetterFieldsProps) {
       {letterId === 'last-goodbye' && (
         <Banner tone="warning" message="This letter gives the secret away, and ends the visits." />
       )}
-      <TextField
-        control={control}
-        name="text"
+      <TextBox
+        value={text}
+        onChangeText={changeText}
+        error={error}
         label="Letter"
-        hint="Change anything you like. It always fits on one page."
+        hint="Change anything you like. It’s kept on this phone, and always fits on one page."
         multiline
 
         lengthLimit={MAX_LETTER_LENGTH}

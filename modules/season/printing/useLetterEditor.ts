@@ -1,48 +1,63 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { useForm, useFormState } from 'react-hook-form';
-import { z } from 'zod';
 
-import { useConfirmDiscard, useDiscardGuard } from '@/components/ui/useDiscardGuard';
+import { useConfirm } from '@/components/ui/useConfirm';
+import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { LETTERS, type Letter, type LetterId } from '@/content/letters';
 import { createTextSchema } from '@/domain/fields';
-import { useFamilyData } from '@/hooks/useFamilyData';
 import { MAX_LETTER_LENGTH } from '@/printables/documents';
 
 import { useNoteNames } from '../useNoteNames';
-import { fillLetter, getDefaultLetterId } from './letterTemplates';
+import { fillLetter } from './letterTemplates';
+import { useLetterDraft } from './useLetterDraft';
 
 export type LetterEditor = ReturnType<typeof useLetterEditor>;
 
-const formSchema = z.object({
-  text: createTextSchema(MAX_LETTER_LENGTH).refine(Boolean, 'Write a few words from your elf.'),
-});
+const textSchema = createTextSchema(MAX_LETTER_LENGTH).refine(
+  Boolean,
+  'Write a few words from your elf.',
+);
 
 export function useLetterEditor(occasion: Letter['occasion']) {
   const navigation = useNavigation();
   const names = useNoteNames();
-  const defaultLetterId = useFamilyData((data) => getDefaultLetterId(occasion, data.family));
-  const [letterId, setLetterId] = useState(defaultLetterId);
-  const { control, reset, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { text: fillLetter(letterId, names) },
-  });
-  const { isDirty } = useFormState({ control });
-  const confirmDiscard = useConfirmDiscard(isDirty);
-  useDiscardGuard(isDirty);
+  const {
+    draft: { letterId, editedText },
+    isLoaded,
+    failure,
+    saveDraft,
+  } = useLetterDraft(occasion);
+  const confirm = useConfirm();
+  const text = editedText ?? fillLetter(letterId, names);
+  const { data: validText, error } = textSchema.safeParse(text);
+  useDiscardGuard(failure !== null);
 
-  function selectLetter(selectedId: LetterId) {
-    void confirmDiscard(() => {
-      setLetterId(selectedId);
-      reset({ text: fillLetter(selectedId, names) });
-    });
+  async function selectLetter(selectedId: LetterId) {
+    if (editedText !== null) {
+      const isConfirmed = await confirm({
+        title: 'Replace what you wrote?',
+        message: 'The letter starts again from the version you chose.',
+        confirmLabel: 'Replace',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      });
+      if (!isConfirmed) return;
+    }
+    await saveDraft({ letterId: selectedId, editedText: null });
   }
 
   function openPreview() {
-    void handleSubmit(({ text }) => navigation.navigate('LetterPreview', { occasion, text }))();
+    if (validText) navigation.navigate('LetterPreview', { occasion, text: validText });
   }
 
-  const letters = LETTERS.filter((letter) => letter.occasion === occasion);
-  return { control, letters, letterId, selectLetter, openPreview };
+  return {
+    letters: LETTERS.filter((letter) => letter.occasion === occasion),
+    letterId,
+    text,
+    isLoaded,
+    failure,
+    error: error?.issues[0]?.message,
+    changeText: (newText: string) => void saveDraft({ letterId, editedText: newText }),
+    selectLetter,
+    openPreview,
+  };
 }
