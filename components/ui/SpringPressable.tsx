@@ -38,6 +38,7 @@ export function SpringPressable({
   ...pressableProps
 }: SpringPressableProps) {
   const [isPressed, setIsPressed] = useState(false);
+  const isDimmed = isDisabled && !pressableProps['aria-busy'];
   const transition = useTransitionStyle('transform', DURATIONS_MS.quick, SPRING_CURVE);
 
   return (
@@ -57,7 +58,7 @@ export function SpringPressable({
         event.preventDefault();
         onPress();
       }}
-      style={[style, transition, isPressed && styles.pressed, isDisabled && styles.disabled]}
+      style={[style, transition, isPressed && styles.pressed, isDimmed && styles.disabled]}
     />
   );
 }

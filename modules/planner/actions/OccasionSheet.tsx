@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { IdeaPicture } from '@/components/IdeaPicture';
 import { Card } from '@/components/ui/Card';
+import { PictureRow } from '@/components/ui/PictureRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/spacing';
@@ -45,8 +46,7 @@ export function OccasionSheet({ date, occasion, onClose, onPick }: OccasionSheet
           onPress={() => onPick(idea)}
           style={styles.scene}
         >
-          <IdeaPicture ideaId={idea.id} size={PICTURE_SIZE} />
-          <View style={styles.texts}>
+          <PictureRow picture={<IdeaPicture ideaId={idea.id} size={PICTURE_SIZE} />}>
             <Text variant="bodyStrong">{idea.title}</Text>
             <Text variant="small" tone="muted" numberOfLines={2}>
               {fillNote(idea.elfNote, getNoteNames(data))}
@@ -54,7 +54,7 @@ export function OccasionSheet({ date, occasion, onClose, onPick }: OccasionSheet
             <Text variant="caption" tone="pine">
               {idea.minutes} min · {formatCount(idea.props.length, 'prop')}
             </Text>
-          </View>
+          </PictureRow>
         </Card>
       ))}
       {scenes.length === 0 && (
@@ -66,7 +66,4 @@ export function OccasionSheet({ date, occasion, onClose, onPick }: OccasionSheet
   );
 }
 
-const styles = StyleSheet.create({
-  scene: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, padding: SPACE.md },
-  texts: { flex: 1, gap: 2 },
-});
+const styles = StyleSheet.create({ scene: { padding: SPACE.md } });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { PictureRow } from '@/components/ui/PictureRow';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/spacing';
 import { formatDate } from '@/domain/dates';
@@ -18,29 +19,24 @@ export function DaySummary({ day, hasPicture }: DaySummaryProps) {
   const { date, plan, status, timing } = day;
 
   return (
-    <View style={styles.row}>
-      <DayThumbnail day={day} size={THUMBNAIL_SIZE} isEnabled={hasPicture} />
-      <View style={styles.texts}>
-        <View style={styles.dateLine}>
-          <Text variant="caption" tone={timing === 'tonight' ? 'pine' : 'muted'}>
-            {formatDate(date, 'medium')}
-          </Text>
-          <Chip {...STATUS_APPEARANCE[status]} />
-        </View>
-        <Text
-          variant={plan ? 'bodyStrong' : 'body'}
-          tone={plan ? 'default' : 'muted'}
-          numberOfLines={3}
-        >
-          {plan?.spotTitle ?? 'Add a spot'}
+    <PictureRow picture={<DayThumbnail day={day} size={THUMBNAIL_SIZE} isEnabled={hasPicture} />}>
+      <View style={styles.dateLine}>
+        <Text variant="caption" tone={timing === 'tonight' ? 'pine' : 'muted'}>
+          {formatDate(date, 'medium')}
         </Text>
+        <Chip {...STATUS_APPEARANCE[status]} />
       </View>
-    </View>
+      <Text
+        variant={plan ? 'bodyStrong' : 'body'}
+        tone={plan ? 'default' : 'muted'}
+        numberOfLines={3}
+      >
+        {plan?.spotTitle ?? 'Add a spot'}
+      </Text>
+    </PictureRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  texts: { flex: 1, gap: 2 },
   dateLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
 });
