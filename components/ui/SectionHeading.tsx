@@ -23,7 +23,7 @@ export function SectionHeading({ title, detail, action }: SectionHeadingProps) {
           {detail}
         </Text>
       ) : null}
-      {action && <Button variant="text" isCompact {...action} />}
+      {action && <Button variant="text" isCompact {...action} style={styles.action} />}
     </View>
   );
 }
@@ -31,4 +31,6 @@ export function SectionHeading({ title, detail, action }: SectionHeadingProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
   title: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
+  // Offsets the button's padding, so that its label ends at the row's edge.
+  action: { marginRight: -SPACE.sm },
 });

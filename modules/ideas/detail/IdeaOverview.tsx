@@ -17,6 +17,11 @@ import { listWarnings } from './warnings';
 
 type IdeaOverviewProps = { idea: CatalogIdea };
 
+function formatWarnings(warnings: string[]): string {
+  const bullet = warnings.length > 1 ? '• ' : '';
+  return warnings.map((warning) => bullet + warning).join('\n');
+}
+
 export function IdeaOverview({ idea }: IdeaOverviewProps) {
   const children = useFamilyData((data) => data.children);
   const household = useFamilyData((data) => data.family.household);
@@ -39,7 +44,7 @@ export function IdeaOverview({ idea }: IdeaOverviewProps) {
         </ChipRow>
       </View>
       {warnings.length > 0 && (
-        <Banner tone="warning" title="Take care" message={warnings.join('\n')} />
+        <Banner tone="warning" title="Take care" message={formatWarnings(warnings)} />
       )}
     </>
   );
