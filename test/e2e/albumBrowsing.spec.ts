@@ -235,6 +235,16 @@ test('a co-parent sees a placeholder, then the picture, then that it was deleted
   await saveScreenshots(page, 'album-deleted');
 });
 
+test('a picture that cannot be downloaded says so', async ({ page }) => {
+  const parent = await createParent();
+  await createPhotos(parent, [{}]);
+  await page.route('**/media/**', (route) => route.abort('internetdisconnected'));
+
+  await openAlbum(page, parent);
+
+  await expect(getTiles(page)).toContainText('Not downloaded yet');
+});
+
 test('a picture whose download failed is requested again', async ({ page }) => {
   const parent = await createParent();
   await createPhotos(parent, [{}]);

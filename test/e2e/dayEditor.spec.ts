@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import {
   auditScreen,
+  clickButtons,
   createCoParent,
   createParent,
   createPlan,
@@ -131,6 +132,25 @@ test('picking an idea asks before replacing typed text', async ({ page }) => {
     .getByRole('dialog', { name: 'Replace what you wrote?' })
     .getByRole('button', { name: 'Cancel' })
     .click();
+
+  await expect(getField(page, 'Elf note')).toHaveValue('My own note');
+});
+
+test('picking an idea asks before replacing a typed prop', async ({ page }) => {
+  await openEditor(page);
+  await getField(page, 'Add a prop').fill('Ribbon');
+  await getButton(page, 'Add prop').click();
+
+  await pickIdea(page, 'Snow angel');
+
+  await expect(page.getByRole('dialog', { name: 'Replace what you wrote?' })).toBeVisible();
+});
+
+test('Delete asks before dropping unsaved edits', async ({ page }) => {
+  await openEditor(page);
+  await getField(page, 'Elf note').fill('My own note');
+
+  await clickButtons(page, 'Delete', 'Keep editing');
 
   await expect(getField(page, 'Elf note')).toHaveValue('My own note');
 });

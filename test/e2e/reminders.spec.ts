@@ -1,9 +1,12 @@
+import type { Page } from '@playwright/test';
+
 import {
   answerSheet,
   auditScreen,
   createParent,
   createPlan,
   expect,
+  fillFields,
   getButton,
   getField,
   listScheduledNotifications,
@@ -25,6 +28,34 @@ test('a reminder keeps the secret, and a tap on it opens its day', async ({ page
   await expect(banner).not.toContainText(/Zipline|Pip/);
   await getButton(banner, /One small job before bed/).click();
   await expect(getField(page, 'Spot title')).toHaveValue('Zipline');
+});
+
+/** Types `name` in a sheet in Settings, then taps the reminder for December 1. */
+async function tapReminderOverSheet(page: Page, name: string): Promise<void> {
+  await openSettings(page, await createParent());
+  await expect.poll(() => listScheduledNotifications(page)).toHaveLength(24);
+  await getButton(page, /^Your name/).click();
+  await fillFields(page, { Name: name });
+  await setClock(page, '2026-11-30T21:00');
+  await page
+    .getByRole('alert', { name: 'System notification' })
+    .getByRole('button')
+    .first()
+    .click();
+}
+
+test('a tapped reminder closes an open sheet', async ({ page }) => {
+  await tapReminderOverSheet(page, 'Alex');
+
+  await expect(getField(page, 'Spot title')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a tapped reminder asks before closing a sheet with unsaved text', async ({ page }) => {
+  await tapReminderOverSheet(page, 'Alexandra');
+  await answerSheet(page, 'Discard changes?', 'Keep editing');
+
+  await expect(getField(page, 'Name')).toHaveValue('Alexandra');
 });
 
 test('permission is requested when the first day is planned', async ({ page }) => {

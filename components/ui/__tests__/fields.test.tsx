@@ -35,6 +35,11 @@ test('a text field shows its error', () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Enter a title.');
 });
 
+test('a text field’s counter counts an emoji once', () => {
+  renderField('Hi 🎄', (props) => <TextField {...props} lengthLimit={10} />);
+  expect(screen.getByText('4/10')).toBeOnTheScreen();
+});
+
 test('a date field stores the pressed day as YYYY-MM-DD', async () => {
   const form = renderField('2027-12-31', (props) => <DateField {...props} />);
   await pressControl('button', /^Field/);
