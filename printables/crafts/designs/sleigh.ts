@@ -166,13 +166,13 @@ export const SLEIGH: CraftDesign = {
         { ...createLantern(), label: 'right lantern', transform: { x: 152, y: 38 } },
       ],
       decorateSteps: [
-        `Color everything but the [floor] with {markers}, and write your sleigh’s name on the [backrest]. ${motif.coloringTip}`,
-        'Cover the back of the sheet with the {glue stick} and smooth it onto {construction paper}. That color will be the inside of your sleigh.',
+        `Color everything but the [floor] with {markers}. Write a name on the [backrest]. ${motif.coloringTip}`,
+        'Cover the back of the sheet with the {glue stick} and smooth it onto {construction paper}.',
       ],
       assembleSteps: [
         'Run a {pen} firmly along a {ruler} on every dashed line, so the folds come out crisp.',
         'Lay the [sleigh] picture side down. Fold both sides and the [backrest] up, and fold its two tabs in.',
-        'Glue each tab inside a side, so the [backrest] lines up with the straight back edges. Pinch and count to ten.',
+        'Glue each tab inside a side, so the [backrest] lines up with the back edges.',
         'Fold back the three tabs of the [dashboard]. Stand it on the front edge of the [floor], picture facing out, and glue the tabs to the floor and the sides.',
         'Glue the stem of a lantern inside the front curl of each side, picture facing out.',
       ],
