@@ -1,7 +1,7 @@
 import { mapPart, parseKnots, type Part, type Transform, transformPart } from '@/printables/kit';
+import { getExtent } from '@/printables/kit/extent';
+import { listCurveMarks } from '@/printables/kit/marks';
 
-import { getExtent } from './extent';
-import { listCurveMarks } from './paintPicture';
 import { drawPlace, type PlaceName, type WallColor } from './places';
 import { drawProp, type PropName } from './props';
 import type { PropOptions } from './props/types';

@@ -1,18 +1,10 @@
-import {
-  createSvg,
-  type Curve,
-  flattenPart,
-  PALETTE,
-  type Part,
-  type Point,
-} from '@/printables/kit';
-import type { CurveMark } from '@/printables/kit/marks';
+import { createSvg, type Curve, PALETTE, type Part, type Point } from '@/printables/kit';
+import { formatBatchedPaths } from '@/printables/kit/batching';
+import { type CurveMark, isLine, listCurveMarks } from '@/printables/kit/marks';
 import { isStraight } from '@/printables/kit/pathData';
 
-import { type Extent, getExtent, isOverlapping } from './extent';
-
-// The kit's `paintPart` writes one element per mark at print precision. On a phone each element is
-// a native view in a scrolling list, so this painter merges marks and writes integer coordinates.
+// The kit's `paintPart` writes silhouettes at print precision. These pictures scroll past in lists,
+// so this painter writes plain outlines with integer coordinates.
 
 export const PICTURE_WIDTH = 400;
 export const PICTURE_HEIGHT = 300;
@@ -23,8 +15,6 @@ const OUTLINE_WIDTH = 3.5;
 const COLORED_LINE_WIDTH = 5;
 const SHADOW_OPACITY = 0.14;
 const HIGHLIGHT_OPACITY = 0.38;
-
-type Batch = { attributes: string; data: string; extents: Extent[] };
 
 function formatAttributes({ kind, color }: CurveMark): string {
   const value = PALETTE[color];
@@ -65,48 +55,17 @@ function formatCurve(curve: Curve): string {
   return data;
 }
 
-/** Finds an earlier path that a mark can join without moving behind anything that it overlaps. */
-function findBatch(
-  batches: readonly Batch[],
-  attributes: string,
-  extent: Extent,
-  isLine: boolean,
-): Batch | undefined {
-  let index = batches.length - 1;
-  while (index >= 0 && batches[index]?.attributes !== attributes) index--;
-  if (index < 0) return undefined;
-
-  // Lines of one style may cross each other within a path, but fills may not.
-  const isBlocked = batches
-    .slice(isLine ? index + 1 : index)
-    .some((batch) => batch.extents.some((other) => isOverlapping(extent, other)));
-  return isBlocked ? undefined : batches[index];
-}
-
-export function listCurveMarks(part: Part): CurveMark[] {
-  return flattenPart(part).filter((mark) => mark.kind !== 'label');
-}
-
 export function paintPicture(part: Part): string {
-  const batches: Batch[] = [];
-  for (const mark of listCurveMarks(part)) {
-    const isLine = mark.kind === 'line' || mark.kind === 'dashedLine';
-    const attributes = formatAttributes(mark);
-    const extent = getExtent([mark.curve]);
-    const data = formatCurve(mark.curve) + (isLine ? '' : 'z');
-    const batch = findBatch(batches, attributes, extent, isLine);
-    if (batch) {
-      batch.data += data;
-      batch.extents.push(extent);
-    } else {
-      batches.push({ attributes, data, extents: [extent] });
-    }
-  }
-
-  const paths = batches.map(({ attributes, data }) => `<path${attributes} d="${data}"/>`).join('');
+  const paths = listCurveMarks(part).map((mark) => ({
+    mark,
+    attributes: formatAttributes(mark),
+    data: formatCurve(mark.curve) + (isLine(mark) ? '' : 'z'),
+  }));
+  // These outlines are so thin that their order does not show where they merely touch.
+  const elements = formatBatchedPaths(paths, 0);
   // A minus sign separates two operands by itself, so the space before it is removed.
   return createSvg({ width: PICTURE_WIDTH * RESOLUTION, height: PICTURE_HEIGHT * RESOLUTION }, [
     `<g fill="none" stroke="${PALETTE.ink}" stroke-width="${OUTLINE_WIDTH}" ` +
-      `stroke-linecap="round" stroke-linejoin="round">${paths.replaceAll(' -', '-')}</g>`,
+      `stroke-linecap="round" stroke-linejoin="round">${elements.replaceAll(' -', '-')}</g>`,
   ]);
 }

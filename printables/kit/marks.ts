@@ -90,3 +90,11 @@ export function flattenPart(part: Part): Mark[] {
   collectMarks(part, marks);
   return marks;
 }
+
+export function listCurveMarks(part: Part): CurveMark[] {
+  return flattenPart(part).filter((mark) => mark.kind !== 'label');
+}
+
+export function isLine(mark: CurveMark): boolean {
+  return mark.kind === 'line' || mark.kind === 'dashedLine';
+}

@@ -1,4 +1,12 @@
-import { type CurveMark, flattenPart, type LabelMark, type Part } from './marks';
+import { formatBatchedPaths, type MarkPath } from './batching';
+import {
+  type CurveMark,
+  flattenPart,
+  isLine,
+  type LabelMark,
+  listCurveMarks,
+  type Part,
+} from './marks';
 import { PALETTE } from './palette';
 import { formatPathData } from './pathData';
 
@@ -20,10 +28,6 @@ const LABEL_FONT = 'Helvetica, Arial, sans-serif';
 
 function formatNumber(value: number): string {
   return String(Math.round(value * 100) / 100);
-}
-
-function isLine(mark: CurveMark): boolean {
-  return mark.kind === 'line' || mark.kind === 'dashedLine';
 }
 
 /** Returns the attributes in which `mark` differs from the group that `paintPart` opens. */
@@ -62,37 +66,37 @@ function formatLabel(label: LabelMark, pen: Pen): string {
   );
 }
 
-function formatUnderstroke(data: string, color: string, width: number): string {
-  if (data === '' || width === 0) return '';
+function formatUnderstroke(paths: MarkPath[], color: string, width: number): string {
+  if (paths.length === 0 || width === 0) return '';
+  const data = paths.map((path) => path.data).join('');
   return `<path fill="none" stroke="${color}" stroke-width="${formatNumber(width)}" d="${data}"/>`;
 }
 
 /**
  * Paints `part` as one `<g>` with one silhouette: a wide stroke under all of its shapes, of which
- * only the outer half stays visible. `name` becomes the group's `data-part`.
+ * only the outer half stays visible. Labels go on top. `name` becomes the group's `data-part`.
  */
 export function paintPart(part: Part, pen: Pen, name?: string): string {
-  let silhouetteData = '';
-  let haloData = '';
-  let elements = '';
-  for (const mark of flattenPart(part)) {
-    if (mark.kind === 'label') {
-      elements += formatLabel(mark, pen);
-    } else if (mark.kind !== 'tint' || pen.mode === 'color') {
-      const data = formatPathData(mark.curve, !isLine(mark));
-      if (mark.kind === 'shape') silhouetteData += data;
-      if (mark.kind === 'shape' || isLine(mark)) haloData += data;
-      elements += `<path${formatAttributes(mark, pen)} d="${data}"/>`;
-    }
-  }
+  const labels = flattenPart(part).filter((mark) => mark.kind === 'label');
+  const paths = listCurveMarks(part)
+    .filter((mark) => mark.kind !== 'tint' || pen.mode === 'color')
+    .map((mark) => ({
+      mark,
+      attributes: formatAttributes(mark, pen),
+      data: formatPathData(mark.curve, !isLine(mark)),
+    }));
+  const shapes = paths.filter(({ mark }) => mark.kind === 'shape');
+  const shapesAndLines = paths.filter(({ mark }) => mark.kind === 'shape' || isLine(mark));
 
   const inkColor = pen.mode === 'color' ? PALETTE.ink : BLACK;
   const silhouetteWidth = pen.silhouetteWidth > pen.outlineWidth ? pen.silhouetteWidth : 0;
   return (
     `<g${name ? ` data-part="${name}"` : ''} fill="${WHITE}" stroke="${inkColor}" ` +
     `stroke-width="${formatNumber(pen.detailWidth)}" stroke-linecap="round" stroke-linejoin="round">` +
-    formatUnderstroke(haloData, WHITE, pen.haloWidth ?? 0) +
-    formatUnderstroke(silhouetteData, inkColor, silhouetteWidth) +
-    `${elements}</g>`
+    formatUnderstroke(shapesAndLines, WHITE, pen.haloWidth ?? 0) +
+    formatUnderstroke(shapes, inkColor, silhouetteWidth) +
+    formatBatchedPaths(paths, Math.max(pen.outlineWidth, pen.detailWidth)) +
+    labels.map((label) => formatLabel(label, pen)).join('') +
+    '</g>'
   );
 }

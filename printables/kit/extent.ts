@@ -1,9 +1,9 @@
-import type { Curve } from '@/printables/kit';
+import type { Curve } from './geometry';
 
 export type Extent = { left: number; top: number; right: number; bottom: number };
 
-/** Bounds the control points, which is looser than the kit's `getBounds` and much faster. */
-export function getExtent(curves: readonly Curve[]): Extent {
+/** Bounds the control points, which is looser than `getBounds` and much faster. */
+export function getExtent(curves: readonly Curve[], padding = 0): Extent {
   let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
   for (const curve of curves) {
     for (const segment of curve.segments) {
@@ -13,7 +13,12 @@ export function getExtent(curves: readonly Curve[]): Extent {
       bottom = Math.max(bottom, segment[0][1], segment[1][1], segment[2][1], segment[3][1]);
     }
   }
-  return { left, top, right, bottom };
+  return {
+    left: left - padding,
+    top: top - padding,
+    right: right + padding,
+    bottom: bottom + padding,
+  };
 }
 
 export function isOverlapping(first: Extent, second: Extent): boolean {
