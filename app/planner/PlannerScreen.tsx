@@ -3,11 +3,10 @@ import { Deferred } from '@/components/ui/Deferred';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { formatSeason } from '@/domain/season';
 import { useFamilyData } from '@/hooks/useFamilyData';
-import { DayList, SeasonProgress, TonightSection, useSeasonDays } from '@/modules/planner';
+import { DayList, SeasonProgress, TonightSection } from '@/modules/planner';
 import { SeasonTools } from '@/modules/season';
 
 export function PlannerScreen() {
-  const days = useSeasonDays();
   const subtitle = useFamilyData(({ family }) => `${family.elfName} · ${formatSeason(family)}`);
 
   return (
@@ -18,10 +17,10 @@ export function PlannerScreen() {
       actions={<TabHeaderActions />}
       isScrollable={false}
     >
-      <DayList days={days}>
-        <TonightSection days={days} />
+      <DayList>
+        <TonightSection />
         <Deferred>
-          <SeasonProgress days={days} />
+          <SeasonProgress />
           <SeasonTools />
         </Deferred>
       </DayList>

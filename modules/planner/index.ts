@@ -1,6 +1,5 @@
 export { DayList } from './days/DayList';
 export { SeasonProgress } from './days/SeasonProgress';
-export { useSeasonDays } from './days/useSeasonDays';
 export { DayActions } from './editor/DayActions';
 export { DayOverview } from './editor/DayOverview';
 export { NightAssignment } from './editor/NightAssignment';

@@ -17,16 +17,11 @@ export const OCCASION_LABELS: Record<Occasion, string> = {
 const LATE_ARRIVAL_IDEA_ID = 'fashionably-late';
 const RETURNING_ELF_IDEA_ID = 'look-whos-back';
 
-/**
- * Returns the kind of scene to offer on `date`, while there is still time to set one up. If the
- * season is under way and no earlier day has a plan, tonight is the elf's first night.
- */
-export function getOfferedOccasion(
+/** If the season is under way and no earlier day has a plan, tonight is the elf's first night. */
+function getOccasion(
   date: CalendarDate,
   { season, plans, morningDate }: OccasionContext,
 ): Occasion | null {
-  const plan = findPlanOnDate(plans, date);
-  if (date < morningDate || (plan && plan.status !== 'planned')) return null;
   if (date === season.seasonStart) return 'arrival';
   if (date === season.seasonEnd) return 'goodbye';
 
@@ -34,6 +29,14 @@ export function getOfferedOccasion(
     date === morningDate &&
     !plans.some((other) => other.date >= season.seasonStart && other.date < date);
   return isLateStart ? 'arrival' : null;
+}
+
+/** Returns the kind of scene to offer on `date`, while there is still time to set one up. */
+export function getOfferedOccasion(date: CalendarDate, context: OccasionContext): Occasion | null {
+  const occasion = getOccasion(date, context);
+  if (!occasion || date < context.morningDate) return null;
+  const plan = findPlanOnDate(context.plans, date);
+  return plan && plan.status !== 'planned' ? null : occasion;
 }
 
 type SceneOptions = {

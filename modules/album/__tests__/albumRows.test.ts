@@ -11,11 +11,11 @@ test('photos are grouped by their linked day, or else by the date taken, latest 
     buildPhoto({ takenOn: '2027-12-06' }),
   ];
 
-  const rows = buildAlbumRows(listAlbumPhotos(photos, {}), [plan]);
+  const rows = buildAlbumRows(listAlbumPhotos(photos, {}));
 
   expect(rows.filter((row) => row.type === 'heading')).toMatchObject([
-    { date: '2027-12-06', spotTitle: 'Zipline', photoCount: 2 },
-    { date: '2027-12-05', spotTitle: undefined, photoCount: 1 },
+    { date: '2027-12-06', dayPlanId: plan.id, photoCount: 2 },
+    { date: '2027-12-05', dayPlanId: null, photoCount: 1 },
   ]);
 });
 
@@ -26,10 +26,7 @@ test.each([
   [5, [2, 3]],
   [7, [2, 2, 3]],
 ])('a day of %i photos fills rows of %j', (photoCount, expected) => {
-  const rows = buildAlbumRows(
-    Array.from({ length: photoCount }, () => buildPhoto()),
-    [],
-  );
+  const rows = buildAlbumRows(Array.from({ length: photoCount }, () => buildPhoto()));
   expect(rows.flatMap((row) => (row.type === 'photos' ? [row.photos.length] : []))).toEqual(
     expected,
   );

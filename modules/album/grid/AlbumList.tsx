@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 
 import { useDockInset } from '@/components/ui/useDockInset';
 import { GUTTER } from '@/constants/layout';
@@ -28,12 +28,10 @@ function getRowType(row: AlbumRow): string | number {
 
 export function AlbumList({ filter, header, emptyPanel }: AlbumListProps) {
   const photos = useFamilyData((data) => data.photos);
-  // Plans give only the headings, so an edit in the Planner must not wait for this list.
-  const plans = useDeferredValue(useFamilyData((data) => data.dayPlans));
   const paddingBottom = useDockInset();
   const listRef = useRef<FlashListRef<AlbumRow>>(null);
   useScrollToTop(listRef);
-  const rows = buildAlbumRows(listAlbumPhotos(photos, filter), plans);
+  const rows = buildAlbumRows(listAlbumPhotos(photos, filter));
 
   return (
     <FlashList

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/spacing';
+import { findById } from '@/domain/familyData';
 import { formatCount } from '@/domain/text';
 import { useFamilyData } from '@/hooks/useFamilyData';
 
@@ -10,8 +11,9 @@ import type { DayHeadingRow } from './albumRows';
 
 type DayHeadingProps = { row: DayHeadingRow };
 
-export function DayHeading({ row: { date, spotTitle, photoCount } }: DayHeadingProps) {
+export function DayHeading({ row: { date, dayPlanId, photoCount } }: DayHeadingProps) {
   const family = useFamilyData((data) => data.family);
+  const spotTitle = useFamilyData((data) => findById(data.dayPlans, dayPlanId)?.spotTitle);
   const dateText = formatAlbumDate(date, family);
 
   return (

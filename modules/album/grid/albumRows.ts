@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@/domain/dates';
-import type { DayPlan, Photo } from '@/domain/records';
+import type { Photo } from '@/domain/records';
 
 import { getAlbumDate } from '../albumPhotos';
 
@@ -7,7 +7,7 @@ export type DayHeadingRow = {
   type: 'heading';
   key: string;
   date: CalendarDate;
-  spotTitle: string | undefined;
+  dayPlanId: string | null;
   photoCount: number;
 };
 type PhotosRow = { type: 'photos'; key: string; photos: Photo[] };
@@ -38,14 +38,11 @@ function groupByAlbumDate(photos: readonly Photo[]): Map<CalendarDate, Photo[]> 
 }
 
 /** `photos` must be in album order. */
-export function buildAlbumRows(photos: readonly Photo[], plans: readonly DayPlan[]): AlbumRow[] {
-  const titlesByPlanId = new Map(plans.map((plan) => [plan.id, plan.spotTitle]));
-
+export function buildAlbumRows(photos: readonly Photo[]): AlbumRow[] {
   return [...groupByAlbumDate(photos)].flatMap(([date, dayPhotos]): AlbumRow[] => {
-    const planId = dayPhotos.find((photo) => photo.dayPlanId)?.dayPlanId;
-    const spotTitle = planId ? titlesByPlanId.get(planId) : undefined;
+    const dayPlanId = dayPhotos.find((photo) => photo.dayPlanId)?.dayPlanId ?? null;
     return [
-      { type: 'heading', key: date, date, spotTitle, photoCount: dayPhotos.length },
+      { type: 'heading', key: date, date, dayPlanId, photoCount: dayPhotos.length },
       ...splitIntoRows(dayPhotos).map((rowPhotos, index): PhotosRow => ({
         type: 'photos',
         key: `${date}/${index}`,

@@ -7,11 +7,10 @@ import { SPACE } from '@/constants/spacing';
 import type { CalendarDate } from '@/domain/dates';
 import { createThemedStyles } from '@/hooks/useTheme';
 
-import type { SeasonDay } from './seasonDays';
 import { STRIP_CELL, StripCell } from './StripCell';
 
 type CalendarStripProps = {
-  days: readonly SeasonDay[];
+  dates: readonly CalendarDate[];
   selectedIndex: number;
   /** The strip scrolls so that this day is near its left edge. */
   anchorIndex: number;
@@ -25,17 +24,17 @@ const INITIAL_CELL_COUNT = 8;
 // The anchor changes with each row that scrolls past, so the strip waits for it to settle.
 const ANCHOR_DEBOUNCE_MS = 200;
 
-function getCellLayout(_days: unknown, index: number) {
+function getCellLayout(_dates: unknown, index: number) {
   return { index, length: CELL_STRIDE, offset: CELL_STRIDE * index };
 }
 
-export function CalendarStrip({ days, selectedIndex, anchorIndex, onSelect }: CalendarStripProps) {
+export function CalendarStrip({ dates, selectedIndex, anchorIndex, onSelect }: CalendarStripProps) {
   const styles = useStyles();
-  const listRef = useRef<FlatList<SeasonDay>>(null);
+  const listRef = useRef<FlatList<CalendarDate>>(null);
   const isMotionReduced = useReducedMotion();
   const firstIndex = Math.max(anchorIndex - 1, 0);
   const [initialIndex] = useState(
-    Math.max(Math.min(firstIndex, days.length - INITIAL_CELL_COUNT), 0),
+    Math.max(Math.min(firstIndex, dates.length - INITIAL_CELL_COUNT), 0),
   );
 
   useEffect(() => {
@@ -53,12 +52,12 @@ export function CalendarStrip({ days, selectedIndex, anchorIndex, onSelect }: Ca
       <FlatList
         ref={listRef}
         horizontal
-        data={days}
-        keyExtractor={(day) => day.date}
-        renderItem={({ item: { date, status }, index }) => (
+        data={dates}
+        keyExtractor={(date) => date}
+        renderItem={({ item: date, index }) => (
           <StripCell
             date={date}
-            status={status}
+            index={index}
             isSelected={index === selectedIndex}
             onSelect={onSelect}
           />

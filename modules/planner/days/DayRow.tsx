@@ -1,17 +1,16 @@
-import { memo, useDeferredValue } from 'react';
+import { memo, use, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GUTTER } from '@/constants/layout';
 
+import { DraggedIndexContext } from '../drag/DragArea';
 import { ROW_PADDING } from '../drag/rowLayout';
 import { DayCard } from './DayCard';
-import type { SeasonDay } from './seasonDays';
+import { useSeasonDays } from './useSeasonDays';
 
-/** The day's fields are separate props, so that `memo` skips each row whose day is unchanged. */
-type DayRowProps = SeasonDay & {
+type DayRowProps = {
   index: number;
   isSelected: boolean;
-  isDragged: boolean;
   isNearViewport: boolean;
   onHeightChange: (index: number, height: number) => void;
 };
@@ -19,24 +18,21 @@ type DayRowProps = SeasonDay & {
 export const DayRow = memo(function DayRow({
   index,
   isSelected,
-  isDragged,
   isNearViewport,
   onHeightChange,
-  ...day
 }: DayRowProps) {
+  const isDragged = use(DraggedIndexContext) === index;
+  const latestDay = useSeasonDays((days) => days[index]);
   // Fill changes every row at once. Those off screen follow after the visible ones have painted.
-  const deferredDay = useDeferredValue(day);
+  const deferredDay = useDeferredValue(latestDay);
+  const day = isNearViewport ? latestDay : deferredDay;
 
   return (
     <View
       onLayout={(event) => onHeightChange(index, event.nativeEvent.layout.height)}
       style={[styles.row, isDragged && styles.dragged]}
     >
-      <DayCard
-        day={isNearViewport ? day : deferredDay}
-        isSelected={isSelected}
-        hasPicture={isNearViewport}
-      />
+      {day && <DayCard day={day} isSelected={isSelected} hasPicture={isNearViewport} />}
     </View>
   );
 });

@@ -6,18 +6,19 @@ import type { CalendarDate } from '@/domain/dates';
 import { formatCount } from '@/domain/text';
 
 import { useSuggest } from '../actions/useSuggest';
-import { listEmptyDates, type SeasonDay } from './seasonDays';
+import { listEmptyDates } from './seasonDays';
+import { useSeasonDays } from './useSeasonDays';
 
-type FillButtonProps = { days: readonly SeasonDay[] };
+type FillButtonProps = { isSeasonEmpty: boolean };
 
-export function FillButton({ days }: FillButtonProps) {
+export function FillButton({ isSeasonEmpty }: FillButtonProps) {
   const [isChoosingRange, setIsChoosingRange] = useState(false);
   const suggest = useSuggest();
-  const emptyDates = listEmptyDates(days);
-  if (emptyDates.all.length === 0) return null;
+  const allDates = useSeasonDays((days) => listEmptyDates(days).all);
+  const upcomingDates = useSeasonDays((days) => listEmptyDates(days).fromTonight);
+  if (allDates.length === 0) return null;
 
-  const pastCount = emptyDates.all.length - emptyDates.fromTonight.length;
-  const isSeasonEmpty = emptyDates.all.length === days.length;
+  const pastCount = allDates.length - upcomingDates.length;
   const label = isSeasonEmpty ? 'Suggest for all' : 'Fill remaining';
 
   const fillDates = (dates: CalendarDate[]) => {
@@ -32,7 +33,7 @@ export function FillButton({ days }: FillButtonProps) {
         icon="zap"
         variant={isSeasonEmpty ? 'primary' : 'tinted'}
         isCompact
-        onPress={() => (pastCount > 0 ? setIsChoosingRange(true) : suggest(emptyDates.all))}
+        onPress={() => (pastCount > 0 ? setIsChoosingRange(true) : suggest(allDates))}
       />
       <Sheet
         isOpen={isChoosingRange}
@@ -40,18 +41,14 @@ export function FillButton({ days }: FillButtonProps) {
         subtitle={`${formatCount(pastCount, 'empty day has', 'empty days have')} already passed.`}
         onClose={() => setIsChoosingRange(false)}
       >
-        {emptyDates.fromTonight.length > 0 && (
-          <Button
-            label="From tonight"
-            icon="moon"
-            onPress={() => fillDates(emptyDates.fromTonight)}
-          />
+        {upcomingDates.length > 0 && (
+          <Button label="From tonight" icon="moon" onPress={() => fillDates(upcomingDates)} />
         )}
         <Button
           label="All days"
           icon="calendar"
           variant="secondary"
-          onPress={() => fillDates(emptyDates.all)}
+          onPress={() => fillDates(allDates)}
         />
       </Sheet>
     </>

@@ -6,15 +6,14 @@ import { SPACE } from '@/constants/spacing';
 import { formatCount } from '@/domain/text';
 
 import { FillButton } from './FillButton';
-import type { SeasonDay } from './seasonDays';
-
-type SeasonProgressProps = { days: readonly SeasonDay[] };
+import { useSeasonDays } from './useSeasonDays';
 
 // The button wraps onto its own line when it would leave the text less than this.
 const MIN_TEXT_WIDTH = 136;
 
-export function SeasonProgress({ days }: SeasonProgressProps) {
-  const plannedCount = days.filter((day) => day.plan).length;
+export function SeasonProgress() {
+  const dayCount = useSeasonDays((days) => days.length);
+  const plannedCount = useSeasonDays((days) => days.filter((day) => day.plan).length);
 
   return (
     <View style={styles.section}>
@@ -24,12 +23,12 @@ export function SeasonProgress({ days }: SeasonProgressProps) {
             Your season
           </Text>
           <Text variant="small" tone="muted">
-            {plannedCount} of {formatCount(days.length, 'day')} planned
+            {plannedCount} of {formatCount(dayCount, 'day')} planned
           </Text>
         </View>
-        <FillButton days={days} />
+        <FillButton isSeasonEmpty={plannedCount === 0} />
       </View>
-      <ProgressBar label="Days planned" value={plannedCount} max={days.length} />
+      <ProgressBar label="Days planned" value={plannedCount} max={dayCount} />
       <Text variant="caption" tone="muted">
         {plannedCount === 0
           ? 'One tap plans them all. Change any day later.'

@@ -1,20 +1,17 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 
 import { SpringPressable } from '@/components/ui/SpringPressable';
 import { Text } from '@/components/ui/Text';
-import { RADII } from '@/constants/radii';
 import { SPACE } from '@/constants/spacing';
 import { FIXED_LAYOUT_MAX_FONT_SCALE } from '@/constants/typeScale';
 import { formatDate, type CalendarDate } from '@/domain/dates';
-import type { DayStatus } from '@/domain/enums';
-import { createThemedStyles, useTheme } from '@/hooks/useTheme';
+import { createThemedStyles } from '@/hooks/useTheme';
 
-import { STATUS_APPEARANCE } from '../statusAppearance';
+import { StatusDot } from './StatusDot';
 
 type StripCellProps = {
   date: CalendarDate;
-  status: DayStatus;
+  index: number;
   isSelected: boolean;
   onSelect: (date: CalendarDate) => void;
 };
@@ -23,13 +20,11 @@ export const STRIP_CELL = { width: 48, height: 72, gap: SPACE.sm };
 
 export const StripCell = memo(function StripCell({
   date,
-  status,
+  index,
   isSelected,
   onSelect,
 }: StripCellProps) {
   const styles = useStyles();
-  const { colors, tones } = useTheme();
-  const dotColor = isSelected ? colors.onFill : tones[STATUS_APPEARANCE[status].tone].text;
   const dayOfMonth = Number(date.slice(-2));
 
   return (
@@ -55,13 +50,7 @@ export const StripCell = memo(function StripCell({
       >
         {dayOfMonth}
       </Text>
-      <View
-        style={[
-          styles.dot,
-          { borderColor: dotColor },
-          status !== 'empty' && { backgroundColor: dotColor },
-        ]}
-      />
+      <StatusDot dayIndex={index} isSelected={isSelected} />
     </SpringPressable>
   );
 });
@@ -79,5 +68,4 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     backgroundColor: colors.card,
   },
   selected: { borderColor: tones.pine.fill, backgroundColor: tones.pine.fill },
-  dot: { width: 6, height: 6, marginTop: SPACE.xs, borderRadius: RADII.full, borderWidth: 1 },
 }));

@@ -1,3 +1,5 @@
+import memoizeOne from 'memoize-one';
+
 import type { CalendarDate } from '@/domain/dates';
 import type { DayStatus } from '@/domain/enums';
 import { compareByCreation } from '@/domain/familyData';
@@ -34,7 +36,7 @@ function isBetterCover(candidate: Photo, current: Photo): boolean {
 }
 
 /** A plan's cover is its first favorite photo, or else its first photo. */
-function indexCoverPhotos(photos: readonly Photo[]): Map<string, Photo> {
+const indexCoverPhotos = memoizeOne((photos: readonly Photo[]) => {
   const coversByPlanId = new Map<string, Photo>();
   for (const photo of photos) {
     if (photo.dayPlanId === null) continue;
@@ -42,7 +44,9 @@ function indexCoverPhotos(photos: readonly Photo[]): Map<string, Photo> {
     if (!current || isBetterCover(photo, current)) coversByPlanId.set(photo.dayPlanId, photo);
   }
   return coversByPlanId;
-}
+});
+
+const listDatesMemoized = memoizeOne(listSeasonDates);
 
 function getTiming(date: CalendarDate, morningDate: CalendarDate): SeasonDay['timing'] {
   if (date === morningDate) return 'tonight';
@@ -54,7 +58,7 @@ export function listSeasonDays(options: SeasonDaysOptions): SeasonDay[] {
   const plansByDate = new Map(plans.map((plan) => [plan.date, plan]));
   const coversByPlanId = indexCoverPhotos(photos);
 
-  return listSeasonDates(season).map((date) => {
+  return listDatesMemoized(season).map((date) => {
     const plan = plansByDate.get(date);
     const status = getDayStatus(plan, today);
     return {

@@ -1,25 +1,23 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { SeasonDay } from '../days/seasonDays';
+import { useDockInset } from '@/components/ui/useDockInset';
+
+import { useSeasonDays } from '../days/useSeasonDays';
 import { DropTarget } from './DropTarget';
 import { LiftedCard } from './LiftedCard';
 import type { Drag } from './useDayDrag';
 import { useEdgeScroll } from './useEdgeScroll';
 
-type DragOverlayProps = {
-  drag: Drag;
-  days: readonly SeasonDay[];
-  draggedIndex: number;
-  /** The height that the tab dock covers. */
-  bottomInset: number;
-};
+type DragOverlayProps = { drag: Drag; draggedIndex: number };
 
 /** Mounted only during a drag, so that an idle list runs no animation. */
-export function DragOverlay({ drag, days, draggedIndex, bottomInset }: DragOverlayProps) {
+export function DragOverlay({ drag, draggedIndex }: DragOverlayProps) {
+  const dockInset = useDockInset();
   const [height, setHeight] = useState<number | null>(null);
-  useEdgeScroll(drag, height === null ? null : height - bottomInset);
-  const draggedDay = days[draggedIndex];
+  useEdgeScroll(drag, height === null ? null : height - dockInset);
+  const draggedDay = useSeasonDays((days) => days[draggedIndex]);
+  const isRowLocked = useSeasonDays((days) => days.map((day) => day.status === 'done'));
 
   return (
     <View
@@ -27,11 +25,7 @@ export function DragOverlay({ drag, days, draggedIndex, bottomInset }: DragOverl
       onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
       style={[StyleSheet.absoluteFill, styles.overlay]}
     >
-      <DropTarget
-        drag={drag}
-        draggedIndex={draggedIndex}
-        isRowLocked={days.map((day) => day.status === 'done')}
-      />
+      <DropTarget drag={drag} draggedIndex={draggedIndex} isRowLocked={isRowLocked} />
       {draggedDay && <LiftedCard day={draggedDay} pointer={drag.pointer} />}
     </View>
   );

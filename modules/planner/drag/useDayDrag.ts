@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import type { FlatList } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue, type AnimatedRef, type SharedValue } from 'react-native-reanimated';
@@ -7,11 +7,10 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { playHaptic } from '@/components/ui/playHaptic';
 
 import { useSwapDays } from '../actions/useSwapDays';
-import type { SeasonDay } from '../days/seasonDays';
+import { useSeasonDays } from '../days/useSeasonDays';
 import { findRowIndex, NO_ROW, type RowLayout } from './rowLayout';
 
-type DayDragOptions = {
-  days: readonly SeasonDay[];
+export type ListGeometry = {
   listRef: AnimatedRef<FlatList>;
   rowLayout: SharedValue<RowLayout>;
   scrollOffset: SharedValue<number>;
@@ -23,7 +22,7 @@ type DayDragOptions = {
 type Pointer = { y: number; translationX: number; hasMoved: boolean };
 
 /** What the overlay reads on the UI thread. */
-export type Drag = Omit<DayDragOptions, 'days'> & {
+export type Drag = ListGeometry & {
   pointer: SharedValue<Pointer>;
   /** A worklet that returns the index of the row at a viewport `y` and scroll `offset`. */
   findRowAt: (y: number, offset: number) => number;
@@ -36,13 +35,17 @@ const MOVE_THRESHOLD = 12;
  * One pan gesture for the whole list. Its callbacks are worklets, so they capture only shared
  * values and primitives, and reach React and the store through scheduleOnRN.
  */
-export function useDayDrag({ days, listRef, rowLayout, scrollOffset, topInset }: DayDragOptions) {
+export function useDayDrag({ listRef, rowLayout, scrollOffset, topInset }: ListGeometry) {
   const swapDays = useSwapDays();
   const [draggedIndex, setDraggedIndex] = useState<number | null>(null);
   const pointer = useSharedValue<Pointer>({ y: 0, translationX: 0, hasMoved: false });
   const sourceIndex = useSharedValue(NO_ROW);
-  const rowCount = days.length;
-  const isRowDraggable = days.map((day) => day.plan !== undefined);
+  const dates = useSeasonDays((days) => days.map((day) => day.date));
+  const rowCount = dates.length;
+  // A change rebuilds the gesture, which can wait until the new plan has been painted.
+  const isRowDraggable = useDeferredValue(
+    useSeasonDays((days) => days.map((day) => day.plan !== undefined)),
+  );
 
   const findRowAt = (y: number, offset: number) => {
     'worklet';
@@ -56,9 +59,9 @@ export function useDayDrag({ days, listRef, rowLayout, scrollOffset, topInset }:
 
   const dropCard = (fromIndex: number, toIndex: number) => {
     setDraggedIndex(null);
-    const source = days[fromIndex];
-    const target = days[toIndex];
-    if (source && target && source !== target) void swapDays(source.date, target.date);
+    const fromDate = dates[fromIndex];
+    const toDate = dates[toIndex];
+    if (fromDate && toDate && fromDate !== toDate) void swapDays(fromDate, toDate);
   };
 
   const gesture = Gesture.Pan()

@@ -1,33 +1,29 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { SPACE } from '@/constants/spacing';
 import { listStatusTransitions } from '@/domain/status';
-import { isEffortless } from '@/domain/suggestions';
 import { useToday } from '@/hooks/useToday';
 import { AddPhotoButton } from '@/modules/album';
 import { StorageSpotNote } from '@/modules/season';
 
 import { OccasionButton } from '../actions/OccasionButton';
-import { QuickAction } from '../actions/QuickAction';
 import { StatusButtons } from '../actions/StatusButtons';
 import { useSuggest } from '../actions/useSuggest';
 import { canReroll, type SeasonDay } from '../days/seasonDays';
 import { TonightDetails } from './TonightDetails';
 import { TonightHeader } from './TonightHeader';
+import { TonightShortcuts } from './TonightShortcuts';
 import { TonightSpot } from './TonightSpot';
 
 type TonightCardProps = { day: SeasonDay };
 
 export function TonightCard({ day }: TonightCardProps) {
-  const navigation = useNavigation();
   const today = useToday();
   const suggest = useSuggest();
   const { date, plan, status, occasion } = day;
   const needsSetup = status === 'empty' || status === 'planned';
-  const openRescue = () => navigation.navigate('Rescue');
 
   return (
     <Card role="region" aria-label="Tonight" style={styles.card}>
@@ -48,32 +44,7 @@ export function TonightCard({ day }: TonightCardProps) {
           <Button label="Suggest" icon="zap" onPress={() => suggest([date])} />
         )}
         {occasion && <OccasionButton date={date} occasion={occasion} variant="tinted" />}
-        {needsSetup ? (
-          <View style={styles.quickActions}>
-            {canReroll(day) && (
-              <QuickAction
-                label="Another"
-                icon="refresh-cw"
-                onPress={() => suggest([date])}
-                style={styles.quickAction}
-              />
-            )}
-            <QuickAction
-              label="Too tired?"
-              icon="coffee"
-              onPress={() => suggest([date], isEffortless)}
-              style={styles.quickAction}
-            />
-            <QuickAction
-              label="Rescue"
-              icon="life-buoy"
-              onPress={openRescue}
-              style={styles.quickAction}
-            />
-          </View>
-        ) : (
-          <Button label="Rescue" icon="life-buoy" variant="text" isCompact onPress={openRescue} />
-        )}
+        <TonightShortcuts date={date} needsSetup={needsSetup} canReroll={canReroll(day)} />
       </View>
     </Card>
   );
@@ -82,6 +53,4 @@ export function TonightCard({ day }: TonightCardProps) {
 const styles = StyleSheet.create({
   card: { gap: SPACE.md, paddingBottom: SPACE.sm },
   actions: { gap: SPACE.sm },
-  quickActions: { flexDirection: 'row' },
-  quickAction: { flex: 1 },
 });

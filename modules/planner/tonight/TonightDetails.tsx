@@ -1,14 +1,14 @@
 import { View } from 'react-native';
 
 import { ChipRow } from '@/components/ui/ChipRow';
-import { SelectableChip } from '@/components/ui/SelectableChip';
 import { StepList } from '@/components/ui/StepList';
 import { Text } from '@/components/ui/Text';
-import { useDispatch } from '@/components/useDispatch';
 import { RADII } from '@/constants/radii';
 import { SPACE } from '@/constants/spacing';
 import type { DayPlan } from '@/domain/records';
 import { createThemedStyles } from '@/hooks/useTheme';
+
+import { PropChip } from './PropChip';
 
 type TonightDetailsProps = { plan: DayPlan };
 
@@ -17,7 +17,6 @@ export function TonightDetails({
   plan: { id, status, steps, props, elfNote },
 }: TonightDetailsProps) {
   const styles = useStyles();
-  const dispatch = useDispatch();
   const needsSetup = status === 'planned';
 
   return (
@@ -25,16 +24,8 @@ export function TonightDetails({
       {needsSetup && steps.length > 0 && <StepList steps={steps} />}
       {needsSetup && props.length > 0 && (
         <ChipRow role="group" aria-label="Props" style={styles.props}>
-          {props.map(({ name, ready }) => (
-            <SelectableChip
-              key={name}
-              label={name}
-              icon={ready ? 'check-circle' : 'circle'}
-              isSelected={ready}
-              onPress={() =>
-                void dispatch({ type: 'setPropReady', input: { id, name, ready: !ready } })
-              }
-            />
+          {props.map((prop) => (
+            <PropChip key={prop.name} planId={id} {...prop} />
           ))}
         </ChipRow>
       )}
