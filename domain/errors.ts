@@ -57,7 +57,8 @@ export function createFieldRejection(field: string, message: string): Rejection 
 
 /** Returns the parsed `input`, or throws a Rejection with the first message for each field. */
 export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
-  const result = schema.safeParse(input);
+  // One small input does not repay the milliseconds that zod takes to compile a parser.
+  const result = schema.safeParse(input, { jitless: true });
   if (result.success) return result.data;
 
   const fields: FieldErrors = {};

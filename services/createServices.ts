@@ -6,6 +6,7 @@ import { createId } from './ids';
 import { createNotificationService } from './notifications/createNotificationService';
 import { createPhotoService } from './photos/createPhotoService';
 import { createPreferences } from './preferences';
+import { runAfterPaint } from './scheduling';
 import { createSession } from './session/createSession';
 
 export type Services = ReturnType<typeof createServices>;
@@ -21,6 +22,7 @@ export function createServices(platform: DevicePlatform) {
     crashReporter: platform.crashReporter,
     createId,
     getNow: () => new Date(),
+    runAfterPaint,
     deleteUserFiles: (userId: string): Promise<void> => photos.deleteUserFiles(userId),
     async resetSharedState(): Promise<void> {
       await platform.files.clearCaches();

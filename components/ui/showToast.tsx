@@ -1,5 +1,7 @@
 import { toast } from 'sonner-native';
 
+import { runAfterPaint } from '@/services/scheduling';
+
 import { ToastCard } from './overlay/ToastCard';
 import { activateToastHost } from './overlay/ToastHost';
 import type { Severity } from './severity';
@@ -31,6 +33,5 @@ export function showToast({ message, tone, action }: ToastOptions): void {
     });
   }
 
-  // After the next frame, so that the change which the toast reports is painted first.
-  requestAnimationFrame(() => setTimeout(presentToast));
+  runAfterPaint(presentToast);
 }

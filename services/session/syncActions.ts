@@ -10,7 +10,7 @@ import type { RequestRunner } from './requests';
 import type { SessionStore } from './sessionStore';
 
 export function createSyncActions(
-  { createId, getNow, crashReporter }: SessionDependencies,
+  { createId, getNow, runAfterPaint, crashReporter }: SessionDependencies,
   store: SessionStore,
   lifecycle: Lifecycle,
   { runAsUser, runAsMember }: RequestRunner,
@@ -60,7 +60,7 @@ export function createSyncActions(
           replica.enqueueOperation(operation, createId(), getNow().toISOString()),
         );
         const result = write.ok ? write.value : write;
-        if (result.ok && !isBackingOff()) void synchronize();
+        if (result.ok && !isBackingOff()) runAfterPaint(() => void synchronize());
         return result;
       }),
 

@@ -56,6 +56,7 @@ export function createMemoryDevice() {
       crashReporter: { reportError: (kind, error) => void reportedErrors.push({ kind, error }) },
       createId: randomUUID,
       getNow: options.getNow ?? (() => new Date()),
+      runAfterPaint: (task) => task(),
       deleteUserFiles: () => Promise.resolve(),
       resetSharedState: () => Promise.resolve(),
     });
