@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { SavedItemKind } from '@/domain/familyData';
 
-import { ColoringForm, type ColoringChoices } from './coloring/ColoringForm';
+import { ColoringForm } from './coloring/ColoringForm';
+import type { ColoringChoices } from './coloring/coloringPageGenerator';
 import { DEFAULT_CRAFT_CHOICES } from './crafts/craftChoices';
 import { CraftForm } from './crafts/CraftForm';
 import { KIND_OPTIONS } from './labels';

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
@@ -11,6 +12,7 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-// React Native has these globals, but its Jest preset does not.
+// React Native has these, but its Jest preset does not.
 globalThis.requestIdleCallback = (callback) => setTimeout(callback);
 globalThis.cancelIdleCallback = (handle) => clearTimeout(handle);
+View.prototype.getBoundingClientRect = () => ({ x: 0, y: 0, width: 390, height: 600 });

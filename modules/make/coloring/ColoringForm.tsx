@@ -6,14 +6,12 @@ import { FieldFrame } from '@/components/ui/FieldFrame';
 import { SingleChoiceChips } from '@/components/ui/SingleChoiceChips';
 import { SPACE } from '@/constants/spacing';
 import { COLORING_THEMES, COMPLEXITIES, type Complexity } from '@/domain/enums';
-import type { ColoringPage } from '@/domain/records';
-import { createSeed } from '@/services/ids';
 
 import { GeneratorCard } from '../GeneratorCard';
 import { COMPLEXITY_LABELS } from '../labels';
+import { usePreparedItem } from '../useGeneratedItem';
+import { coloringPageGenerator, type ColoringChoices } from './coloringPageGenerator';
 import { ThemeTile } from './ThemeTile';
-
-export type ColoringChoices = Pick<ColoringPage, 'theme' | 'complexity'>;
 
 type ColoringFormProps = { choices: ColoringChoices; onChange: (choices: ColoringChoices) => void };
 
@@ -25,13 +23,10 @@ const COMPLEXITY_HINTS: Record<Complexity, string> = {
 
 export function ColoringForm({ choices, onChange }: ColoringFormProps) {
   const navigation = useNavigation();
-
-  function openPage() {
-    navigation.navigate('GeneratedColoringPage', { ...choices, seed: createSeed() });
-  }
+  usePreparedItem(coloringPageGenerator, choices);
 
   return (
-    <GeneratorCard onGenerate={openPage}>
+    <GeneratorCard onGenerate={() => navigation.navigate('GeneratedColoringPage', choices)}>
       <FieldFrame label="Theme">
         <View role="radiogroup" aria-label="Theme" style={styles.tiles}>
           {COLORING_THEMES.map((theme) => (

@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { useLayoutEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { GUTTER } from '@/constants/layout';
 import { SPACE } from '@/constants/spacing';
@@ -11,16 +11,26 @@ import { PaperSheet } from '../PaperSheet';
 
 type ColoringPageViewProps = { page: Pick<ColoringPage, 'theme'> & { svg: string } };
 
+function getPaperWidth(area: { width: number; height: number }): number {
+  return Math.floor(Math.min(area.width, (area.height * PAGE_CANVAS.width) / PAGE_CANVAS.height));
+}
+
 /** Fills its parent, and shows the whole page without scrolling. */
 export function ColoringPageView({ page: { theme, svg } }: ColoringPageViewProps) {
   const [paperWidth, setPaperWidth] = useState(0);
+  const areaRef = useRef<View>(null);
 
-  function fitPaper({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    setPaperWidth(Math.min(layout.width, (layout.height * PAGE_CANVAS.width) / PAGE_CANVAS.height));
-  }
+  // onLayout arrives a frame later, which would leave the screen's first frame blank.
+  useLayoutEffect(() => {
+    if (areaRef.current) setPaperWidth(getPaperWidth(areaRef.current.getBoundingClientRect()));
+  }, []);
 
   return (
-    <View onLayout={fitPaper} style={styles.paperArea}>
+    <View
+      ref={areaRef}
+      onLayout={(event) => setPaperWidth(getPaperWidth(event.nativeEvent.layout))}
+      style={styles.paperArea}
+    >
       {paperWidth > 0 && (
         <PaperSheet svg={svg} label={`${THEME_LABELS[theme]} coloring page`} width={paperWidth} />
       )}

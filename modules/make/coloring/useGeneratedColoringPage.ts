@@ -1,18 +1,15 @@
-import { useState } from 'react';
-
 import type { RouteParams } from '@/constants/routes';
 import { useFamilyData } from '@/hooks/useFamilyData';
-import { generateColoringPage } from '@/printables/coloring';
 import { buildColoringDocument } from '@/printables/documents';
-import { createSeed } from '@/services/ids';
 
 import type { GeneratedItemActionsProps } from '../GeneratedItemActions';
+import { useGeneratedItem } from '../useGeneratedItem';
+import { coloringPageGenerator } from './coloringPageGenerator';
 
-export function useGeneratedColoringPage(request: RouteParams['GeneratedColoringPage']) {
-  const { theme, complexity } = request;
-  const [seed, setSeed] = useState(request.seed);
+export function useGeneratedColoringPage(choices: RouteParams['GeneratedColoringPage']) {
+  const [page, regeneratePage] = useGeneratedItem(coloringPageGenerator, choices);
+  const { theme, complexity, seed } = page;
   const savedPages = useFamilyData((data) => data.coloringPages);
-  const page = { theme, complexity, seed, svg: generateColoringPage({ theme, complexity, seed }) };
 
   const actions: GeneratedItemActionsProps = {
     isSaved: savedPages.some(
@@ -20,7 +17,7 @@ export function useGeneratedColoringPage(request: RouteParams['GeneratedColoring
     ),
     createSaveOperation: (id) => ({ type: 'createColoringPage', input: { ...page, id } }),
     buildDocument: (setup) => buildColoringDocument(page, setup),
-    onRegenerate: () => setSeed(createSeed()),
+    onRegenerate: regeneratePage,
   };
   return { page, actions };
 }

@@ -12,8 +12,9 @@ import { useToday } from '@/hooks/useToday';
 
 import { GeneratorCard } from '../GeneratorCard';
 import { DIFFICULTY_LABELS } from '../labels';
+import { usePreparedItem } from '../useGeneratedItem';
 import { resolveCraftChoices, type CraftChoices } from './craftChoices';
-import { createCraftSeed } from './craftSeeds';
+import { craftGenerator } from './craftGenerator';
 import { CraftSummary } from './CraftSummary';
 
 type CraftFormProps = { choices: CraftChoices; onChange: (choices: CraftChoices) => void };
@@ -24,6 +25,7 @@ export function CraftForm({ choices, onChange }: CraftFormProps) {
   const children = useChildren();
   const { child, ...options } = resolveCraftChoices(choices, children, currentYear);
   const offeredDifficulties = listDifficulties(options.ageBand);
+  usePreparedItem(craftGenerator, options);
 
   const childOptions: ChoiceOption<string | null>[] = [
     ...children.map(({ id, name }) => ({ value: id, label: name })),
@@ -36,11 +38,7 @@ export function CraftForm({ choices, onChange }: CraftFormProps) {
   }));
 
   function openCraft() {
-    navigation.navigate('GeneratedCraft', {
-      ...options,
-      childId: child?.id ?? null,
-      seed: createCraftSeed(options),
-    });
+    navigation.navigate('GeneratedCraft', { childId: child?.id ?? null, options });
   }
 
   return (
