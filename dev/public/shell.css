@@ -15,6 +15,8 @@ body {
 
 #root {
   display: flex;
+  /* As on a phone, only fields and text marked `selectable` can be selected. */
+  user-select: none;
 }
 
 /*
@@ -25,6 +27,13 @@ body {
   display: flex !important;
   content-visibility: hidden;
   opacity: 0;
+}
+
+/* An inactive tab is only stacked behind the active one, where the keyboard would still reach it. */
+#root [style*='z-index: -1'] > [aria-hidden='true'] {
+  content-visibility: hidden;
+  /* An inherited value that stays the same spares its descendants a style recalculation. */
+  pointer-events: auto;
 }
 
 /* A desktop window gets a phone-width column. Up to this width, tablets included, is all app. */
