@@ -1,9 +1,12 @@
+import BottomSheet from '@gorhom/bottom-sheet';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useEffect } from 'react';
+import { useForm } from 'react-hook-form';
 
 import { activateToastHost } from '@/components/ui/overlay/ToastHost';
 import { parseOperation } from '@/domain/operations';
 import { useServices } from '@/hooks/useServices';
+import { createId } from '@/services/ids';
 import { runWhenIdle } from '@/services/scheduling';
 
 /** Start-up evaluates only what the Planner shows. This loads what the first taps will need. */
@@ -17,6 +20,10 @@ export function useIdlePreload(navigation: BottomTabBarProps['navigation']): voi
         catalog.getBuiltInIdeas,
         activateToastHost,
         ...['Ideas', 'Album', 'Make'].map((tabName) => () => navigation.preload(tabName)),
+        // With inline requires, the first reference to a library evaluates it.
+        () => BottomSheet,
+        () => useForm,
+        createId,
       ),
     [catalog, navigation],
   );

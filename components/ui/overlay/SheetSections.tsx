@@ -7,6 +7,7 @@ import { FIXED_LAYOUT_MAX_FONT_SCALE } from '@/constants/typeScale';
 
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
+import { Deferred } from '../Deferred';
 import { PinnedFooter } from '../PinnedFooter';
 import { Text } from '../Text';
 import type { SheetContent } from './sheetStore';
@@ -61,7 +62,8 @@ export function SheetSections({
         // The sheet has no height until it is measured, and an unbounded list renders every row.
         <View style={[styles.fixedBody, { maxHeight: windowHeight }]}>
           <View style={styles.fixedHeader}>{header}</View>
-          {children}
+          {/* This sheet's height is known, so it can start to open before its list renders. */}
+          <Deferred>{children}</Deferred>
         </View>
       )}
       <View onLayout={createLayoutHandler('footer')}>
