@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 type FocusLayerProps = { isActive: boolean; children: ReactNode };
 
 /**
- * Blocks touch, keyboard and screen reader access while inactive. On reactivation it returns a
+ * Blocks keyboard and screen reader access while inactive. On reactivation it returns a
  * keyboard user's focus to the control that they left.
  */
 export function FocusLayer({ isActive, children }: FocusLayerProps) {
@@ -26,11 +26,11 @@ export function FocusLayer({ isActive, children }: FocusLayerProps) {
       onPointerDown={() => {
         keyboardTargetRef.current = null;
       }}
-      style={[StyleSheet.absoluteFill, !isActive && styles.inactive]}
+      style={[StyleSheet.absoluteFill, styles.layer]}
     >
       {children}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ inactive: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({ layer: { pointerEvents: 'box-none' } });

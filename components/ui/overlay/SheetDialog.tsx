@@ -67,7 +67,7 @@ export const SheetDialog = memo(function SheetDialog({ entry, isActive }: SheetD
       onKeyDownCapture={(event) => {
         if (event.nativeEvent.key === 'Escape') onClose();
       }}
-      style={styles.dialog}
+      style={[styles.dialog, !isActive && styles.inactive]}
     >
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, backdropStyle]}>
         <Pressable tabIndex={-1} onPress={() => onClose()} style={styles.backdrop} />
@@ -83,6 +83,7 @@ export const SheetDialog = memo(function SheetDialog({ entry, isActive }: SheetD
 
 const useStyles = createThemedStyles(({ colors }) => ({
   dialog: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
+  inactive: { pointerEvents: 'none' },
   backdrop: { flex: 1, backgroundColor: colors.scrim },
   passThrough: { flex: 1, pointerEvents: 'box-none' },
 }));

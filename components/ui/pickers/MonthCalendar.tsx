@@ -8,6 +8,7 @@ import Calendar from 'react-native-calendars/src/calendar';
 import { SPACE } from '@/constants/spacing';
 import { toCalendarDate } from '@/domain/dates';
 
+import { Deferred } from '../Deferred';
 import { CalendarDay } from './CalendarDay';
 import { CalendarHeader } from './CalendarHeader';
 
@@ -47,20 +48,25 @@ export function MonthCalendar(props: MonthCalendarProps) {
         minDate={minDate}
         maxDate={maxDate}
       />
-      <Calendar
-        initialDate={toCalendarDate(month.toDate())}
-        firstDay={firstWeekday}
-        minDate={minDate}
-        maxDate={maxDate}
-        markedDates={value ? { [value]: { selected: true } } : undefined}
-        onDayPress={(day) => onChange(day.dateString)}
-        hideExtraDays
-        disableMonthChange
-        customHeader={EmptyHeader}
-        dayComponent={CalendarDay}
-        theme={CALENDAR_THEME}
-        style={styles.calendar}
-      />
+      <View style={styles.weeks}>
+        <Deferred>
+          {' '}
+          <Calendar
+            initialDate={toCalendarDate(month.toDate())}
+            firstDay={firstWeekday}
+            minDate={minDate}
+            maxDate={maxDate}
+            markedDates={value ? { [value]: { selected: true } } : undefined}
+            onDayPress={(day) => onChange(day.dateString)}
+            hideExtraDays
+            disableMonthChange
+            customHeader={EmptyHeader}
+            dayComponent={CalendarDay}
+            theme={CALENDAR_THEME}
+            style={styles.calendar}
+          />
+        </Deferred>
+      </View>
     </View>
   );
 }
@@ -69,5 +75,6 @@ const styles = StyleSheet.create({
   // Seven 44-point days need part of the gutters on a 320-point screen.
   container: { marginHorizontal: -SPACE.md },
   // A constant height keeps the month buttons in place while paging.
-  calendar: { minHeight: SIX_WEEKS_HEIGHT, paddingLeft: 0, paddingRight: 0 },
+  weeks: { minHeight: SIX_WEEKS_HEIGHT },
+  calendar: { paddingLeft: 0, paddingRight: 0 },
 });
