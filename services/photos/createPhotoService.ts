@@ -21,6 +21,11 @@ function selectOwner({ user, data }: SessionState): PhotoOwner | undefined {
   return user && data ? { userId: user.id, familyId: data.family.id } : undefined;
 }
 
+function hasLeftFamily({ user }: SessionState, previous: SessionState): boolean {
+  const previousFamilyId = previous.user?.familyId;
+  return Boolean(user && previousFamilyId && previousFamilyId !== user.familyId);
+}
+
 /** Imports and uploads the photos of the signed-in user in their current family, and no others. */
 export function createPhotoService(dependencies: PhotoDependencies) {
   const { session, platform } = dependencies;
@@ -60,13 +65,6 @@ export function createPhotoService(dependencies: PhotoDependencies) {
     await current?.queue.processEntries().catch(reportError);
   }
 
-  function handleUserChange({ user, data }: SessionState, previous: SessionState): void {
-    if (!user || user === previous.user) return;
-    if (!data) loadDetachedFiles(user.id).catch(reportError);
-    const hasLeftFamily = previous.user?.familyId && previous.user.familyId !== user.familyId;
-    if (hasLeftFamily) files.clearCaches().catch(reportError);
-  }
-
   function handleSessionChange(state: SessionState, previous: SessionState): void {
     const owner = selectOwner(state);
     const hasNewOwner = !shallow(owner, current?.queue.owner);
@@ -76,7 +74,10 @@ export function createPhotoService(dependencies: PhotoDependencies) {
     if (hasNewOwner && owner) openContext(owner);
     if (hasReconnected) current?.queue.clearBackoffs();
     if (hasNewOwner || hasReconnected || hasChanges) void flushUploads();
-    handleUserChange(state, previous);
+    if (state.user && (hasNewOwner || state.user !== previous.user)) {
+      loadDetachedFiles(state.user.id).catch(reportError);
+    }
+    if (hasLeftFamily(state, previous)) files.clearCaches().catch(reportError);
   }
 
   return {

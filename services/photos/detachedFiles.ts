@@ -3,14 +3,17 @@ import { listUserFiles, parseFileName } from './fileNames';
 import type { PhotoStore } from './photoStore';
 import { createUploadJournal } from './uploadJournal';
 
-/** Tracks the user's files while no family is open, so that an only copy can still be saved. */
+/** Tracks the user's files that no open family will upload, so that an only copy can still be saved. */
 export function createDetachedFiles(dependencies: PhotoDependencies, store: PhotoStore) {
   const { session, platform } = dependencies;
 
   async function loadDetachedFiles(userId: string): Promise<void> {
-    const detachedFileNames = await listUserFiles(platform.files, userId);
+    const fileNames = await listUserFiles(platform.files, userId);
     const { user, data } = session.store.getState();
-    if (user?.id === userId && !data) store.setState({ detachedFileNames });
+    const detachedFileNames = fileNames.filter(
+      (name) => parseFileName(name).familyId !== data?.family.id,
+    );
+    if (user?.id === userId) store.setState({ detachedFileNames });
   }
 
   async function discardDetachedFile(fileName: string): Promise<void> {

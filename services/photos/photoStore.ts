@@ -28,7 +28,7 @@ export type ImportReport = {
 
 export type PhotoState = {
   localPhotos: ReadonlyMap<string, LocalPhoto>;
-  /** The user's files while they have no family, or its data has not loaded. Otherwise empty. */
+  /** The user's files from any family other than the one whose data is loaded. */
   detachedFileNames: string[];
   importProgress: ImportProgress | null;
   /** Finished imports that the user has not been told about, oldest first. */

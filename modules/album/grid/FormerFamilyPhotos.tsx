@@ -3,7 +3,7 @@ import { useServices } from '@/hooks/useServices';
 
 import { UnsentPhotoCard } from './UnsentPhotoCard';
 
-/** For a user without a family: the photos that were still queued when their membership ended. */
+/** The photos that were still queued when the user's membership of a family ended. */
 export function FormerFamilyPhotos() {
   const { discardDetachedFile } = useServices().photos;
   const fileNames = usePhotoState((state) => state.detachedFileNames);

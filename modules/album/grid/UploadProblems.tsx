@@ -3,6 +3,7 @@ import { formatCount } from '@/domain/text';
 import { usePhotoState } from '@/hooks/usePhotoState';
 import { useServices } from '@/hooks/useServices';
 
+import { FormerFamilyPhotos } from './FormerFamilyPhotos';
 import { UnsentPhotoCard } from './UnsentPhotoCard';
 
 /** The photos that need the user, gathered at the top because their tiles may be far down. */
@@ -35,6 +36,7 @@ export function UploadProblems() {
           onDelete={() => discardPhoto(id)}
         />
       ))}
+      <FormerFamilyPhotos />
     </>
   );
 }

@@ -204,6 +204,22 @@ test('a photo from a former family is not added to the next one', async () => {
   expect(app.getData().photos).toEqual([]);
 });
 
+test('a photo from a former family stays listed as unsent in the next one', async () => {
+  const app = await launchWithFailedPhoto();
+  await unwrapValue(app.session.deleteFamily());
+  await unwrapValue(app.session.createFamily(FAMILY_DETAILS));
+  await flushPromises();
+
+  expect(app.photos.store.getState().detachedFileNames).toHaveLength(1);
+});
+
+test('a photo of the current family is not listed as detached', async () => {
+  const { photos } = await (await launchWithFailedPhoto()).launchApp();
+  await flushPromises();
+
+  expect(photos.store.getState().detachedFileNames).toEqual([]);
+});
+
 test('leaving a family clears its cached pictures', async () => {
   const app = await launchPhotoApp();
   await unwrapValue(app.session.deleteFamily());
