@@ -5,6 +5,7 @@ import { RADII } from '@/constants/radii';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Text } from './ui/Text';
+import { useIsLargeText } from './ui/useIsLargeText';
 
 type AvatarProps = {
   name: string;
@@ -15,10 +16,12 @@ type AvatarProps = {
 
 const TONES: Tone[] = ['pine', 'frost', 'gold', 'cranberry'];
 
-/** A decorative initial. The adjacent text carries the name. */
+/** A decorative initial. The adjacent text carries the name, and takes its space when large. */
 export function Avatar({ name, index, size = 36 }: AvatarProps) {
   const { fill } = useTheme().tones[TONES[index % TONES.length] ?? 'pine'];
   const [initial = ''] = name;
+  const isLargeText = useIsLargeText();
+  if (isLargeText) return null;
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor: fill }]}>
       <Text variant="subheading" tone="onFill" allowFontScaling={false}>

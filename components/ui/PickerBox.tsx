@@ -8,6 +8,7 @@ import { IconButton } from './IconButton';
 import { useInputBoxStyles } from './InputBox';
 import { SpringPressable } from './SpringPressable';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 type PickerBoxProps = FieldTexts & {
   icon: IconName;
@@ -29,6 +30,7 @@ export function PickerBox({
   ...texts
 }: PickerBoxProps) {
   const boxStyles = useInputBoxStyles();
+  const isLargeText = useIsLargeText();
   const canClear = onClear !== undefined && valueText !== null;
 
   return (
@@ -40,7 +42,7 @@ export function PickerBox({
           onPress={onPress}
           style={styles.button}
         >
-          <Icon name={icon} size={18} tone="pine" />
+          {!isLargeText && <Icon name={icon} size={18} tone="pine" />}
           <Text tone={valueText === null ? 'muted' : 'default'} style={styles.value}>
             {valueText ?? placeholder}
           </Text>

@@ -1,12 +1,15 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 // Imported before the components, because it registers module mocks.
 import { renderUi } from './renderUi';
 
 import { Button } from '../Button';
 import { DetailScreen } from '../DetailScreen';
+import { useSheetStore } from '../overlay/sheetStore';
+import { Sheet } from '../Sheet';
 import { SheetHost } from '../SheetHost';
 import { showToast } from '../showToast';
 import { UiProvider } from '../UiProvider';
@@ -19,6 +22,37 @@ async function pressButton(name: string) {
   const button = await screen.findByRole('button', { name });
   await act(async () => fireEvent.press(button));
 }
+
+describe('Sheet', () => {
+  function CloseButton() {
+    return <Button label="Close all" onPress={useSheetStore((state) => state.closeScreenSheets)} />;
+  }
+
+  test.each([
+    { isGlobal: false, callCount: 1 },
+    { isGlobal: true, callCount: 0 },
+  ])(
+    'closeScreenSheets calls onClose $callCount times if isGlobal is $isGlobal',
+    async ({ isGlobal, callCount }) => {
+      const onClose = jest.fn();
+      renderUi(
+        <Sheet isOpen isGlobal={isGlobal} title="Alert" onClose={onClose}>
+          <CloseButton />
+        </Sheet>,
+      );
+      await pressButton('Close all');
+      expect(onClose).toHaveBeenCalledTimes(callCount);
+    },
+  );
+
+  test('a list takes the place of Cancel while the keyboard is visible', async () => {
+    const isVisibleSpy = jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
+    renderUi(<Sheet isOpen isScrollable={false} title="Pick an idea" onClose={jest.fn()} />);
+    await screen.findByText('Pick an idea');
+    isVisibleSpy.mockRestore();
+    expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
+  });
+});
 
 describe('useConfirm', () => {
   function DeleteButton({ onAnswer }: { onAnswer: (isConfirmed: boolean) => void }) {

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'r
 import { GUTTER } from '@/constants/layout';
 import { SPACE } from '@/constants/spacing';
 import { FIXED_LAYOUT_MAX_FONT_SCALE } from '@/constants/typeScale';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
@@ -29,6 +30,9 @@ export function SheetSections({
   children,
 }: SheetSectionsProps) {
   const windowHeight = useWindowDimensions().height;
+  const isKeyboardVisible = useIsKeyboardVisible();
+  // Above the keyboard, a small phone has room for search results or for Cancel, but not both.
+  const hasFooter = isScrollable || action !== undefined || !isKeyboardVisible;
   const maxFontScale = isScrollable ? undefined : FIXED_LAYOUT_MAX_FONT_SCALE;
 
   function createLayoutHandler(section: SheetSection) {
@@ -67,12 +71,14 @@ export function SheetSections({
         </View>
       )}
       <View onLayout={createLayoutHandler('footer')}>
-        <PinnedFooter>
-          <ButtonRow>
-            <Button label={cancelLabel} variant="secondary" onPress={onClose} />
-            {action && <Button {...action} />}
-          </ButtonRow>
-        </PinnedFooter>
+        {hasFooter && (
+          <PinnedFooter>
+            <ButtonRow>
+              <Button label={cancelLabel} variant="secondary" onPress={onClose} />
+              {action && <Button {...action} />}
+            </ButtonRow>
+          </PinnedFooter>
+        )}
       </View>
     </>
   );

@@ -63,6 +63,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   stackedCard: { padding: SPACE.md },
-  body: { flex: 1 },
+  body: { flex: 1, borderRadius: RADII.control },
   corner: { position: 'absolute', top: SPACE.md, right: SPACE.md },
 }));

@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { RADII } from '@/constants/radii';
 import { SPACE } from '@/constants/spacing';
+import { FIXED_LAYOUT_MAX_FONT_SCALE } from '@/constants/typeScale';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { isCraft, type SavedItem } from './savedItems';
@@ -33,7 +34,12 @@ export function SavedItemThumbnail({ item }: SavedItemThumbnailProps) {
     <View style={styles.placeholder}>
       <Icon name={isCraft(item) ? 'scissors' : 'edit-2'} tone="muted" />
       {isUnavailable && (
-        <Text variant="caption" tone="muted" isCentered>
+        <Text
+          variant="caption"
+          tone="muted"
+          isCentered
+          maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
+        >
           Not downloaded yet
         </Text>
       )}
