@@ -21,6 +21,7 @@ export const STRIP_HEIGHT = STRIP_CELL.height + 2 * SPACE.sm;
 
 const CELL_STRIDE = STRIP_CELL.width + STRIP_CELL.gap;
 const INITIAL_CELL_COUNT = 8;
+const MOUNTED_SCREEN_COUNT = 5;
 // The anchor changes with each row that scrolls past, so the strip waits for it to settle.
 const ANCHOR_DEBOUNCE_MS = 200;
 
@@ -65,6 +66,7 @@ export function CalendarStrip({ dates, selectedIndex, anchorIndex, onSelect }: C
         getItemLayout={getCellLayout}
         initialScrollIndex={initialIndex}
         initialNumToRender={INITIAL_CELL_COUNT}
+        windowSize={MOUNTED_SCREEN_COUNT}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}
       />

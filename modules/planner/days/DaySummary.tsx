@@ -16,10 +16,19 @@ const THUMBNAIL_SIZE = 64;
 
 /** The picture and texts of a day card, which the card's dragged copy repeats. */
 export function DaySummary({ day, hasPicture }: DaySummaryProps) {
-  const { date, plan, status, timing } = day;
+  const { date, plan, coverPhoto, status, timing } = day;
 
   return (
-    <PictureRow picture={<DayThumbnail day={day} size={THUMBNAIL_SIZE} isEnabled={hasPicture} />}>
+    <PictureRow
+      picture={
+        <DayThumbnail
+          ideaId={plan?.ideaId}
+          coverPhoto={coverPhoto}
+          size={THUMBNAIL_SIZE}
+          isEnabled={hasPicture}
+        />
+      }
+    >
       <View style={styles.dateLine}>
         <Text variant="caption" tone={timing === 'tonight' ? 'pine' : 'muted'}>
           {formatDate(date, 'medium')}

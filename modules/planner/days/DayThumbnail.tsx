@@ -3,31 +3,30 @@ import { View } from 'react-native';
 import { IdeaPicture } from '@/components/IdeaPicture';
 import { Icon } from '@/components/ui/Icon';
 import { RADII } from '@/constants/radii';
-import type { DayPlan, Photo } from '@/domain/records';
+import type { Photo } from '@/domain/records';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { PhotoThumbnail } from '@/modules/album';
 
 type DayThumbnailProps = {
-  day: { plan?: Pick<DayPlan, 'ideaId'>; coverPhoto?: Photo };
+  /** Null for a plan without an idea, and undefined for a day without a plan. */
+  ideaId: string | null | undefined;
+  coverPhoto?: Photo;
   size: number;
   /** False leaves the frame blank, for a row that is far off screen. */
   isEnabled?: boolean;
 };
 
 /** The day's photo, or else its idea's picture. */
-export function DayThumbnail({
-  day: { plan, coverPhoto },
-  size,
-  isEnabled = true,
-}: DayThumbnailProps) {
+export function DayThumbnail({ ideaId, coverPhoto, size, isEnabled = true }: DayThumbnailProps) {
   const styles = useStyles();
+  const hasPlan = ideaId !== undefined;
   return (
     <View
-      style={[styles.frame, plan ? styles.filled : styles.empty, { width: size, height: size }]}
+      style={[styles.frame, hasPlan ? styles.filled : styles.empty, { width: size, height: size }]}
     >
-      {!plan && <Icon name="plus" tone="muted" />}
+      {!hasPlan && <Icon name="plus" tone="muted" />}
       {isEnabled && coverPhoto && <PhotoThumbnail photo={coverPhoto} size={size} />}
-      {isEnabled && plan && !coverPhoto && <IdeaPicture ideaId={plan.ideaId} size={size} />}
+      {isEnabled && hasPlan && !coverPhoto && <IdeaPicture ideaId={ideaId} size={size} />}
     </View>
   );
 }

@@ -26,7 +26,7 @@ export function DayOverview({ editor: { date, form, currentPlan } }: DayOverview
 
   return (
     <Card role="group" aria-label="Status" style={styles.card}>
-      <PictureRow picture={<DayThumbnail day={{ plan: { ideaId } }} size={PICTURE_SIZE} />}>
+      <PictureRow picture={<DayThumbnail ideaId={ideaId} size={PICTURE_SIZE} />}>
         <Chip {...STATUS_APPEARANCE[getDayStatus(currentPlan, today)]} />
         <Text variant="bodyStrong">Morning of {formatDate(date, 'short')}</Text>
         <Text variant="small" tone="muted">

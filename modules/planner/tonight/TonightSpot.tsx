@@ -16,16 +16,17 @@ type TonightSpotProps = { day: SeasonDay };
 const PICTURE_SIZE = 96;
 
 /** The picture, title and location. It opens the Day Editor. */
-export function TonightSpot({ day }: TonightSpotProps) {
+export function TonightSpot({ day: { date, plan, coverPhoto } }: TonightSpotProps) {
   const navigation = useNavigation();
-  const { date, plan } = day;
   const title = plan?.spotTitle ?? 'Nothing planned yet';
   const detail = plan?.location ?? 'Take a suggestion, or tap here to write your own.';
-  const picture = plan ? (
-    <DayThumbnail day={day} size={PICTURE_SIZE} />
-  ) : (
-    <Mascot scene="planner" size={PICTURE_SIZE} />
-  );
+  const ideaId = plan?.ideaId;
+  const picture =
+    ideaId !== undefined ? (
+      <DayThumbnail ideaId={ideaId} coverPhoto={coverPhoto} size={PICTURE_SIZE} />
+    ) : (
+      <Mascot scene="planner" size={PICTURE_SIZE} />
+    );
 
   return (
     <SpringPressable
