@@ -70,22 +70,29 @@ export function suggestIdeas(
       idea.occasion === 'any' && !excludedIds.has(idea.id) && fitsHousehold(idea, family.household),
   );
   const isFavorite: IdeaPredicate = (idea) => favoriteIds.has(idea.id);
+  const isUnused: IdeaPredicate = (idea) => !usedIds.has(idea.id);
 
-  function narrowByPreferences(ideas: CatalogIdea[], date: CalendarDate): CatalogIdea[] {
-    const prefersQuick = family.household.prefersQuickSchoolNights && isWeekday(date);
+  function listCandidates(prefersQuick: boolean): CatalogIdea[] {
+    const availableIdeas = allowRepeats
+      ? narrowIdeas(allowedIdeas, isUnused)
+      : allowedIdeas.filter(isUnused);
+    const ideas = narrowByAges(availableIdeas, ages);
     const timelyIdeas = prefersQuick
       ? narrowIdeas(ideas, (idea) => isFavorite(idea) || idea.minutes <= QUICK_SCENE_MINUTES)
       : ideas;
     return narrowIdeas(timelyIdeas, (idea) => isFavorite(idea) || !lastSeasonIds.has(idea.id));
   }
 
+  // Narrowing gives the same ideas until all of them are used, so it is repeated only then.
+  const candidatesByPreference = new Map<boolean, CatalogIdea[]>();
   const suggestions: Suggestion[] = [];
   for (const date of dates) {
-    const unusedIdeas = allowedIdeas.filter((idea) => !usedIds.has(idea.id));
-    const availableIdeas = unusedIdeas.length === 0 && allowRepeats ? allowedIdeas : unusedIdeas;
-    if (availableIdeas.length === 0) break;
+    const prefersQuick = family.household.prefersQuickSchoolNights && isWeekday(date);
+    const remainingIdeas = candidatesByPreference.get(prefersQuick)?.filter(isUnused) ?? [];
+    const candidates = remainingIdeas.length > 0 ? remainingIdeas : listCandidates(prefersQuick);
+    if (candidates.length === 0) break;
+    candidatesByPreference.set(prefersQuick, candidates);
 
-    const candidates = narrowByPreferences(narrowByAges(availableIdeas, ages), date);
     // Listing the favorites a second time doubles their weight.
     const idea = random.pickItem([...candidates, ...candidates.filter(isFavorite)]);
     usedIds.add(idea.id);
