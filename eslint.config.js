@@ -19,6 +19,8 @@ const MODULES = ['settings', 'planner', 'season', 'album', 'ideas', 'make', 'fam
 
 const TEST_FILES = ['**/__tests__/**', 'test/**'];
 
+const NON_TEXT_PARENT = ':matches(JSXFragment, JSXElement[openingElement.name.name!="Text"])';
+
 const layerZones = LAYERS.map((layer, index) => ({
   target: layer,
   from: [...LAYERS.slice(0, index), 'server', 'dev', 'test'],
@@ -94,6 +96,18 @@ module.exports = defineConfig([
         'error',
         { object: 'Math', property: 'random', message: 'Take a seed as an argument.' },
         { object: 'Date', property: 'now', message: 'Take the time as an argument.' },
+      ],
+    },
+  },
+  {
+    files: ['app/**', 'modules/**', 'components/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `${NON_TEXT_PARENT} > JSXExpressionContainer > Literal, ${NON_TEXT_PARENT} > JSXText[value=/\\S/]`,
+          message: 'React Native renders a string only inside <Text>.',
+        },
       ],
     },
   },

@@ -50,7 +50,6 @@ export function MonthCalendar(props: MonthCalendarProps) {
       />
       <View style={styles.weeks}>
         <Deferred>
-          {' '}
           <Calendar
             initialDate={toCalendarDate(month.toDate())}
             firstDay={firstWeekday}

@@ -27,7 +27,6 @@ export function PhotoForm({ control, photo }: PhotoFormProps) {
         label="Note"
         placeholder="What did they say when they found it?"
         multiline
-
         lengthLimit={MAX_LENGTH.photoNote}
       />
       <DateField control={control} name="takenOn" label="Date taken" />

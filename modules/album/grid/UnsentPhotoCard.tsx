@@ -66,6 +66,5 @@ export function UnsentPhotoCard({ fileName, message, onDelete, onRetry }: Unsent
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.md },
-
   thumbnail: { width: 64, height: 64, overflow: 'hidden', borderRadius: RADII.control },
 });

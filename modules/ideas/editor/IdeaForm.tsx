@@ -62,7 +62,6 @@ export function IdeaForm({ form: { control } }: IdeaFormProps) {
         label="Elf note"
         hint="Write {children} or {elf} and the names are filled in."
         lengthLimit={MAX_LENGTH.elfNote}
-
         multiline
       />
       <SingleChoiceChips

@@ -28,7 +28,6 @@ export function LetterFields({ editor }: LetterFieldsProps) {
         label="Letter"
         hint="Change anything you like. It’s kept on this phone, and always fits on one page."
         multiline
-
         lengthLimit={MAX_LETTER_LENGTH}
       />
     </>
