@@ -45,6 +45,11 @@ describe('Sheet', () => {
     },
   );
 
+  test('the dialog is exempt from view flattening, so that it blocks touches', async () => {
+    renderUi(<Sheet isOpen title="Alert" onClose={jest.fn()} />);
+    expect(await screen.findByLabelText('Alert')).toHaveProp('collapsable', false);
+  });
+
   test('a list takes the place of Cancel while the keyboard is visible', async () => {
     const isVisibleSpy = jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
     renderUi(<Sheet isOpen isScrollable={false} title="Pick an idea" onClose={jest.fn()} />);

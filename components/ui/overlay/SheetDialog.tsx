@@ -56,6 +56,8 @@ export const SheetDialog = memo(function SheetDialog({ entry, isActive }: SheetD
   return (
     <View
       ref={dialogRef}
+      // iOS skips a transparent backdrop in hit testing, so this view must exist to block touches.
+      collapsable={false}
       role="dialog"
       aria-label={title}
       aria-modal={isActive}
