@@ -29,6 +29,11 @@ export function containsSeason(outer: Season, inner: Season): boolean {
   return isInSeason(inner.seasonStart, outer) && isInSeason(inner.seasonEnd, outer);
 }
 
+/** Orders seasons by their first day, earliest first. */
+export function compareSeasons(first: Season, second: Season): number {
+  return countDaysBetween(second.seasonStart, first.seasonStart);
+}
+
 /** Once `current` has ended, later dates that don't overlap it are the next season, not an edit. */
 export function isNextSeason(current: Season, proposed: Season, today: CalendarDate): boolean {
   return today > current.seasonEnd && proposed.seasonStart > current.seasonEnd;

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { LETTERS, type Letter, type LetterId } from '@/content/letters';
 import type { Family } from '@/domain/records';
+import { compareSeasons } from '@/domain/season';
 
 import { STORAGE_FAILURE, toFailure, toSuccess, type Result } from './result';
 import { getFamilyPrefix } from './storage/keys';
@@ -16,7 +17,8 @@ export function getLetterDraftKey(
   family: Family,
   occasion: Letter['occasion'],
 ): string {
-  const seasonIndex = family.pastSeasons.length;
+  // A reopened season can precede some of `pastSeasons`.
+  const seasonIndex = family.pastSeasons.filter((past) => compareSeasons(past, family) < 0).length;
   return `${getFamilyPrefix(userId, family.id)}letters/${seasonIndex}/${occasion}`;
 }
 

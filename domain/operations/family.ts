@@ -7,7 +7,7 @@ import { familyFields } from '../inputs';
 import { MAX_COUNT } from '../limits';
 import { assertMember } from '../members';
 import type { Family } from '../records';
-import { containsSeason, findSeasonError, isNextSeason } from '../season';
+import { compareSeasons, containsSeason, findSeasonError, isNextSeason } from '../season';
 import { defineOperation, type Effect } from './definition';
 import { assertInSeason } from './planChanges';
 import { setMembership } from './sets';
@@ -38,18 +38,16 @@ export const updateFamily = defineOperation({
 
     const { seasonStart, seasonEnd } = family;
     const startsNextSeason = today !== undefined && isNextSeason(family, updated, today);
-    if (!startsNextSeason) {
-      // Going back to a past season's dates makes it the current one again.
-      const pastSeasons = family.pastSeasons.filter((past) => !containsSeason(updated, past));
-      return changeFamily(updated, { pastSeasons });
-    }
+    // Returning to a past season's dates makes it the current one again.
+    const pastSeasons = family.pastSeasons.filter((past) => !containsSeason(updated, past));
+    if (!startsNextSeason) return changeFamily(updated, { pastSeasons });
 
-    if (family.pastSeasons.length >= MAX_COUNT.pastSeasons) {
+    if (pastSeasons.length >= MAX_COUNT.pastSeasons) {
       const message = `A family can keep up to ${MAX_COUNT.pastSeasons} past seasons.`;
       throw new Rejection('limit_reached', message);
     }
     return changeFamily(updated, {
-      pastSeasons: [...family.pastSeasons, { seasonStart, seasonEnd }],
+      pastSeasons: [...pastSeasons, { seasonStart, seasonEnd }].sort(compareSeasons),
       nightAssignments: {},
     });
   },

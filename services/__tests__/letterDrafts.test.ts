@@ -5,6 +5,7 @@ import { getLetterDraftKey, readLetterDraft, writeLetterDraft } from '../letterD
 import { deleteOtherFamilies } from '../storage/recordStorage';
 
 const DRAFT = { letterId: 'first-visit', editedText: 'Hello!' } as const;
+const NEXT_SEASON = { seasonStart: '2028-12-01', seasonEnd: '2028-12-24' };
 const family = buildFamily();
 const key = getLetterDraftKey('user', family, 'arrival');
 
@@ -20,8 +21,15 @@ it('keeps a draft when the season’s dates are edited', async () => {
 });
 
 it('has no draft in the next season', async () => {
-  const nextKey = getLetterDraftKey('user', { ...family, pastSeasons: [family] }, 'arrival');
+  const nextFamily = { ...family, ...NEXT_SEASON, pastSeasons: [family] };
+  const nextKey = getLetterDraftKey('user', nextFamily, 'arrival');
   expect(await readLetterDraft(await createStorageWithDraft(), nextKey)).toBeNull();
+});
+
+it('returns the draft of a reopened season that has a later past season', async () => {
+  const reopenedFamily = { ...family, pastSeasons: [NEXT_SEASON] };
+  const reopenedKey = getLetterDraftKey('user', reopenedFamily, 'arrival');
+  expect(await readLetterDraft(await createStorageWithDraft(), reopenedKey)).toEqual(DRAFT);
 });
 
 it('deletes a draft when the user leaves the family', async () => {

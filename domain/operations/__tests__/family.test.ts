@@ -34,6 +34,24 @@ it('reopens a past season when the family goes back to its dates', () => {
   expect(updateFamily(input, archived).family.pastSeasons).toEqual([]);
 });
 
+describe('after going back two seasons', () => {
+  const FIRST_SEASON = { seasonStart: '2027-12-01', seasonEnd: '2027-12-24' };
+  const THIRD_SEASON = { seasonStart: '2029-12-01', seasonEnd: '2029-12-24' };
+  const today = '2029-01-05';
+  const family = buildFamily({ ...THIRD_SEASON, pastSeasons: [FIRST_SEASON, NEXT_SEASON] });
+  const reopened = updateFamily({ ...FIRST_SEASON, today }, buildFamilyData({ family }));
+
+  it('reopens the season in between', () => {
+    const { pastSeasons } = updateFamily({ ...NEXT_SEASON, today }, reopened).family;
+    expect(pastSeasons).toEqual([FIRST_SEASON]);
+  });
+
+  it('keeps the past seasons in date order', () => {
+    const { pastSeasons } = updateFamily({ ...THIRD_SEASON, today }, reopened).family;
+    expect(pastSeasons).toEqual([FIRST_SEASON, NEXT_SEASON]);
+  });
+});
+
 it('keeps the plans outside a shortened season', () => {
   const data = buildFamilyData({ dayPlans: [buildPlan({ date: '2027-12-20' })] });
   expect(updateFamily({ seasonEnd: '2027-12-10' }, data).dayPlans).toEqual(data.dayPlans);
