@@ -12,6 +12,14 @@ describeEachBackend((getBackend) => {
     expect(user.id).toBe(id);
   });
 
+  it('signs in with an address that was pasted with direction marks', async () => {
+    const { id, email, password } = await createUser(getBackend());
+    const { user } = await unwrapValue(
+      getBackend().logIn({ email: `\u202a${email}\u202c`, password }),
+    );
+    expect(user.id).toBe(id);
+  });
+
   it('rejects a taken address beside its field', async () => {
     const { email } = await createUser(getBackend());
     const failure = await unwrapFailure(getBackend().signUp({ ...buildSignUp(), email }));

@@ -3,6 +3,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import {
   forgotPasswordSchema,
   loginSchema,
+  removeInvisibleCharacters,
   RESET_CODE_LENGTH,
   resetPasswordSchema,
   signUpSchema,
@@ -21,6 +22,7 @@ export type MemoryAccounts = ReturnType<typeof createMemoryAccounts>;
 
 export function createMemoryAccounts() {
   const accountsByEmail = new Map<string, Account>();
+  const findAccount = (email: string) => accountsByEmail.get(removeInvisibleCharacters(email));
   const usersByToken = new Map<string, User>();
   const deletedUserIds = new Set<string>();
 
@@ -56,7 +58,7 @@ export function createMemoryAccounts() {
 
     logIn(input: unknown) {
       const { email, password } = parseInput(loginSchema, input);
-      const account = accountsByEmail.get(email);
+      const account = findAccount(email);
       if (account?.password !== password) {
         throw new Rejection('wrong_credentials', 'Wrong e-mail or password.');
       }
@@ -64,16 +66,16 @@ export function createMemoryAccounts() {
     },
 
     requestPasswordReset(input: unknown) {
-      const account = accountsByEmail.get(parseInput(forgotPasswordSchema, input).email);
+      const account = findAccount(parseInput(forgotPasswordSchema, input).email);
       const code = String(randomInt(10 ** RESET_CODE_LENGTH)).padStart(RESET_CODE_LENGTH, '0');
       if (account) account.resetCode = code;
     },
 
     resetPassword(input: unknown) {
       const { email, code, password } = parseInput(resetPasswordSchema, input);
-      const account = accountsByEmail.get(email);
+      const account = findAccount(email);
       if (account?.resetCode !== code) throw createFieldRejection('code', 'That code is wrong.');
-      accountsByEmail.set(email, { user: account.user, password });
+      accountsByEmail.set(account.user.email, { user: account.user, password });
       revokeAllTokens(account.user);
       return issueToken(account.user);
     },

@@ -186,3 +186,29 @@ describe('resetting a password', () => {
     expect((await logIn(email, NEW_PASSWORD)).status).toBe(200);
   });
 });
+
+describe('an address with an invisible character', () => {
+  /** Sign-up rejects such an address, but a released server accepted it. */
+  async function signUpWithAddress(email: string): Promise<string> {
+    const { user } = await signUpUser(server.url);
+    await server.database.query('UPDATE users SET email = $2 WHERE id = $1', [user.id, email]);
+    return user.id;
+  }
+
+  test('gets its reset code at the visible address', async () => {
+    const { email } = (await signUpUser(server.url)).user;
+    await sendPost('/auth/forgot', { email: `${email}\u200b` });
+    expect(server.sendMail).toHaveBeenCalledWith(expect.objectContaining({ to: email }));
+  });
+
+  test('resets the password of the visible address', async () => {
+    const { email, code } = await signUpWithResetCode();
+    expect((await resetPassword(`${email}\u200b`, code)).status).toBe(200);
+  });
+
+  test('signs in to its own account if it has one', async () => {
+    const email = `${(await signUpUser(server.url)).user.email}\u200b`;
+    const userId = await signUpWithAddress(email);
+    expect((await logIn(email, TEST_PASSWORD)).body.user.id).toBe(userId);
+  });
+});

@@ -17,7 +17,7 @@ import { deleteAccount, updateAccount } from './account';
 import { resetPassword, sendResetCode } from './passwordReset';
 import { endSession } from './sessions';
 import { logIn, signUp } from './signIn';
-import { readUser } from './users';
+import { readUser, resolveEmail } from './users';
 
 /** The routes that need no session. */
 export function createSignInRoutes(context: ServerContext): Router {
@@ -30,17 +30,21 @@ export function createSignInRoutes(context: ServerContext): Router {
   });
 
   router.post('/auth/login', parseJsonBody, async (request, response) => {
-    response.json(await logIn(context, parseInput(loginSchema, getBody(request))));
+    const input = parseInput(loginSchema, getBody(request));
+    const email = await resolveEmail(context.database, input.email);
+    response.json(await logIn(context, { ...input, email }));
   });
 
   router.post('/auth/forgot', parseJsonBody, async (request, response) => {
-    const { email } = parseInput(forgotPasswordSchema, getBody(request));
-    await sendResetCode(context, email);
+    const input = parseInput(forgotPasswordSchema, getBody(request));
+    await sendResetCode(context, await resolveEmail(context.database, input.email));
     response.sendStatus(204);
   });
 
   router.post('/auth/reset', parseJsonBody, async (request, response) => {
-    response.json(await resetPassword(context, parseInput(resetPasswordSchema, getBody(request))));
+    const input = parseInput(resetPasswordSchema, getBody(request));
+    const email = await resolveEmail(context.database, input.email);
+    response.json(await resetPassword(context, { ...input, email }));
   });
 
   return router;

@@ -1,3 +1,4 @@
+import { removeInvisibleCharacters } from '@/domain/account';
 import { AccountDeletedRejection } from '@/domain/errors';
 import type { User } from '@/domain/records';
 
@@ -20,4 +21,12 @@ export async function readUser(database: Queryable, userId: string): Promise<Use
 export async function lockUser(transaction: Queryable, userId: string): Promise<User> {
   await transaction.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
   return readUser(transaction, userId);
+}
+
+/** Removes the invisible characters from `email`, unless an account has that exact address. */
+export async function resolveEmail(database: Queryable, email: string): Promise<string> {
+  const visibleEmail = removeInvisibleCharacters(email);
+  if (visibleEmail === email) return email;
+  const [user] = await database.query('SELECT id FROM users WHERE email = $1', [email]);
+  return user ? email : visibleEmail;
 }
