@@ -1,5 +1,7 @@
+import { getLetterDraftKey, readLetterDraft } from '@/services/letterDrafts';
 import { createMemoryBackend } from '@/test/memoryBackend';
-import { createMemoryDevice } from '@/test/support/memoryDevice';
+import { createMapStorage, createMemoryDevice } from '@/test/support/memoryDevice';
+import { buildFamily } from '@/test/support/records';
 
 // What a released app has stored. Never edit it: make the code read it, or migrate it.
 import formatVersion1 from './formatVersion1.json';
@@ -34,4 +36,20 @@ it('opens the saved artwork of format version 1', async () => {
     ok: true,
     value: { svg: '<svg/>' },
   });
+});
+
+it.each([
+  ['arrival', 'first-visit'],
+  ['arrival', 'returning'],
+  ['arrival', 'late-arrival'],
+  ['goodbye', 'until-next-year'],
+  ['goodbye', 'last-goodbye'],
+] as const)('opens an edited %s letter "%s" of format version 1', async (occasion, letterId) => {
+  const storedKey = `merrynook/v1/users/USER/families/FAMILY/letters/1/${occasion}`;
+  const storedValue = `{"letterId":"${letterId}","editedText":"Hello!"}`;
+  const storage = createMapStorage(new Map([[storedKey, storedValue]]), {});
+  const pastSeasons = [{ seasonStart: '2026-12-01', seasonEnd: '2026-12-24' }];
+  const key = getLetterDraftKey('USER', buildFamily({ id: 'FAMILY', pastSeasons }), occasion);
+
+  expect(await readLetterDraft(storage, key)).toEqual({ letterId, editedText: 'Hello!' });
 });

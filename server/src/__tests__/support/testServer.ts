@@ -17,13 +17,18 @@ import { createDiskMediaStore } from '../../media/diskMediaStore';
 
 const POOL_SIZE = 6;
 
+export const MIGRATIONS_DIRECTORY = path.join(__dirname, '../../../migrations');
+
+type TestServerOptions = { beforeMigrations?: (databaseUrl: string) => Promise<void> };
+
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
-async function startTestServer() {
+async function startTestServer({ beforeMigrations }: TestServerOptions) {
   const testDatabase = await createTestDatabase();
   const mediaDirectory = await fs.mkdtemp(path.join(tmpdir(), 'merrynook-media-'));
   const logger = createLogger('silent');
-  await runMigrations(testDatabase.url, path.join(__dirname, '../../../migrations'), logger);
+  await beforeMigrations?.(testDatabase.url);
+  await runMigrations(testDatabase.url, MIGRATIONS_DIRECTORY, logger);
 
   const pool = createPool(testDatabase.url, POOL_SIZE, logger);
   const sendMail = jest.fn(async (_mail: Mail) => {});
@@ -61,9 +66,9 @@ async function startTestServer() {
 }
 
 /** Runs one server for the calling test file. The result is populated before its first test. */
-export function setUpTestServer(): TestServer {
+export function setUpTestServer(options: TestServerOptions = {}): TestServer {
   const server = {} as TestServer;
-  beforeAll(async () => void Object.assign(server, await startTestServer()), 60_000);
+  beforeAll(async () => void Object.assign(server, await startTestServer(options)), 60_000);
   afterEach(() => jest.clearAllMocks());
   afterAll(() => server.stop?.(), 60_000);
   return server;
