@@ -110,7 +110,9 @@ describe('an assigned night', () => {
 
 it('needs no more than the 64 notifications that iOS holds, for the longest season', () => {
   const family = buildFamily({ seasonEnd: addDays('2027-12-01', MAX_COUNT.seasonDays - 1) });
-  expect(listReminders({ family, dayPlans: [] }, DEFAULT_OPTIONS).length).toBeLessThanOrEqual(64);
+  const reminders = listReminders({ family, dayPlans: [] }, DEFAULT_OPTIONS);
+  expect(reminders).toHaveLength(MAX_COUNT.seasonDays);
+  expect(reminders.length).toBeLessThanOrEqual(64);
 });
 
 describeInEachTimeZone('for any season', () => {
