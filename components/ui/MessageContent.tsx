@@ -20,7 +20,7 @@ export type MessageContentProps = {
 };
 
 // The action wraps onto its own line when it would leave the message less than this.
-const MIN_MESSAGE_WIDTH = 180;
+const MIN_MESSAGE_WIDTH = '68%';
 
 /** The inside of a banner or a toast. */
 export function MessageContent({

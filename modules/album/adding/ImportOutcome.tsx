@@ -18,6 +18,7 @@ export function ImportOutcome({ report }: ImportOutcomeProps) {
   const family = useFamilyData((data) => data.family);
   const proposals = listDayProposals(report, [family, ...family.pastSeasons]);
   const addedCount = report.importedPhotos.length;
+  const pickedCount = addedCount + report.failureMessages.length;
   const successMessage = describeAddedPhotos(addedCount, report.dayDate);
   const failureMessage = describeFailures(report);
   const needsSheet = proposals.length > 0 || failureMessage !== null;
@@ -43,7 +44,7 @@ export function ImportOutcome({ report }: ImportOutcomeProps) {
     <Sheet
       isOpen
       isGlobal
-      title={addedCount > 0 ? successMessage : 'Nothing was added'}
+      title={addedCount > 0 ? `${addedCount} of ${pickedCount} photos added` : 'Nothing was added'}
       cancelLabel="OK"
       onClose={closeSheet}
     >
