@@ -52,6 +52,21 @@ test('"Try again" opens the plan once storage is readable', async ({ page, conso
   await expect(getHeading(page, 'Planner')).toBeVisible();
 });
 
+test('a server that went back to a backup is reported', async ({ page }) => {
+  await openApp(page, { user: await createParent() });
+  await expect(getHeading(page, 'Planner')).toBeVisible();
+
+  // To this device, a restored server is one that does not know its cursor.
+  await page.evaluate(() => {
+    const cursorKey = Object.keys(localStorage).find((key) => key.endsWith('/cursor'))!;
+    localStorage.setItem(cursorKey, '99.0123456789abcdef');
+  });
+  await page.reload();
+
+  await expect(getHeading(page, 'Restored from a backup')).toBeVisible();
+  await auditScreen(page, 'restored-backup');
+});
+
 test('a failed save is in view from the end of a long form', async ({ page, consoleErrors }) => {
   consoleErrors.allow(/Injected fault/);
   await page.setViewportSize({ width: 390, height: 480 });

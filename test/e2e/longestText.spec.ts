@@ -17,6 +17,7 @@ import {
 import { createPhotos, getTiles } from './support/album';
 import { findOverflowingTexts } from './support/overflow';
 import { getDayCard } from './support/planner';
+import { saveScreenshots } from './support/screenshots';
 
 test.use({ viewport: { width: 320, height: 568 } });
 
@@ -59,42 +60,43 @@ async function openLongestFamily(page: Page, time = '2026-12-01T19:00'): Promise
 }
 
 /** Waits for `lastRendered`, so that a screen cannot pass before its texts are there. */
-async function expectNoOverflow(lastRendered: Locator): Promise<void> {
+async function expectNoOverflow(screenName: string, lastRendered: Locator): Promise<void> {
   await expect(lastRendered).toBeVisible();
+  await saveScreenshots(lastRendered.page(), `longest-${screenName}`);
   await expect.poll(() => findOverflowingTexts(lastRendered.page())).toEqual([]);
 }
 
 test('the longest texts fit the Planner, the Day Editor and Supplies', async ({ page }) => {
   await openLongestFamily(page);
-  await expectNoOverflow(getDayCard(page, 'Dec 2'));
+  await expectNoOverflow('planner', getDayCard(page, 'Dec 2'));
   await clickButtons(page, 'Supplies');
-  await expectNoOverflow(page.getByRole('checkbox'));
+  await expectNoOverflow('supplies', page.getByRole('checkbox'));
   await clickButtons(page, 'Back');
   await getButton(page, /^Edit plan/).click();
-  await expectNoOverflow(getButton(page, 'Delete'));
+  await expectNoOverflow('editor', getButton(page, 'Delete'));
   await clickButtons(page, 'Move to…');
-  await expectNoOverflow(getButton(page, /December 2,/));
+  await expectNoOverflow('move', getButton(page, /December 2,/));
 });
 
 test('the longest texts fit the Album and Make', async ({ page }) => {
   await openLongestFamily(page);
   await page.getByRole('tab', { name: 'Make' }).click();
-  await expectNoOverflow(getButton(page, 'Generate'));
+  await expectNoOverflow('make', getButton(page, 'Generate'));
   await page.getByRole('tab', { name: 'Album' }).click();
-  await expectNoOverflow(getTiles(page));
+  await expectNoOverflow('album', getTiles(page));
   await getTiles(page).click();
-  await expectNoOverflow(getButton(page, 'Zoom'));
+  await expectNoOverflow('photo', getButton(page, 'Zoom'));
   await clickButtons(page, 'Edit');
-  await expectNoOverflow(getButton(page, /^Linked day/));
+  await expectNoOverflow('photo-editor', getButton(page, /^Linked day/));
 });
 
 test('the longest texts fit the recap and Settings', async ({ page }) => {
   await openLongestFamily(page, '2027-02-01T19:00');
-  await expectNoOverflow(getButton(page, /packed away/));
+  await expectNoOverflow('recap', getButton(page, /packed away/));
   await clickButtons(page, 'Settings');
-  await expectNoOverflow(getButton(page, 'Delete account'));
+  await expectNoOverflow('settings', getButton(page, 'Delete account'));
   await getButton(page, /^Manage/).click();
-  await expectNoOverflow(getButton(page, 'Make owner'));
+  await expectNoOverflow('member', getButton(page, 'Make owner'));
   await clickButtons(page, 'Cancel', 'Children');
-  await expectNoOverflow(getButton(page, 'Add child'));
+  await expectNoOverflow('children', getButton(page, 'Add child'));
 });
