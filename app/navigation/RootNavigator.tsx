@@ -1,3 +1,4 @@
+import { Deferred } from '@/components/ui/Deferred';
 import { SheetHost } from '@/components/ui/SheetHost';
 import { useSessionState } from '@/hooks/useSessionState';
 import { SyncAlerts } from '@/modules/account';
@@ -51,11 +52,13 @@ export function RootNavigator() {
           routes={MEMBER_ROUTES}
           initialRouteName={isNewMember ? 'Children' : 'Tabs'}
         >
-          <SyncAlerts />
           <ActivityToasts />
           <NotificationRouter />
-          <NotificationPrompt />
-          <PhotoImportHost />
+          <Deferred>
+            <SyncAlerts />
+            <NotificationPrompt />
+            <PhotoImportHost />
+          </Deferred>
         </StackNavigator>
       );
   }

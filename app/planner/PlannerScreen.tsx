@@ -3,7 +3,7 @@ import { Deferred } from '@/components/ui/Deferred';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { formatSeason } from '@/domain/season';
 import { useFamilyData } from '@/hooks/useFamilyData';
-import { DayList, SeasonProgress, TonightSection } from '@/modules/planner';
+import { DayList, SeasonProgress, TonightPreview, TonightSection } from '@/modules/planner';
 import { SeasonTools } from '@/modules/season';
 
 export function PlannerScreen() {
@@ -17,13 +17,13 @@ export function PlannerScreen() {
       actions={<TabHeaderActions />}
       isScrollable={false}
     >
-      <DayList>
-        <TonightSection />
-        <Deferred>
+      <Deferred fallback={<TonightPreview />}>
+        <DayList>
+          <TonightSection />
           <SeasonProgress />
           <SeasonTools />
-        </Deferred>
-      </DayList>
+        </DayList>
+      </Deferred>
     </TabScreen>
   );
 }

@@ -1,4 +1,4 @@
-import BottomSheet from '@gorhom/bottom-sheet';
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
@@ -20,8 +20,8 @@ export function useIdlePreload(navigation: BottomTabBarProps['navigation']): voi
         catalog.getBuiltInIdeas,
         activateToastHost,
         ...['Ideas', 'Album', 'Make'].map((tabName) => () => navigation.preload(tabName)),
-        // With inline requires, the first reference to a library evaluates it.
-        () => BottomSheet,
+        // With inline requires, the first use of a named import evaluates its library.
+        () => BottomSheetScrollView,
         () => useForm,
         createId,
       ),

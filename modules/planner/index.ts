@@ -7,4 +7,5 @@ export { OutOfSeasonPanel } from './editor/OutOfSeasonPanel';
 export { PlanFields } from './editor/PlanFields';
 export { SaveFooter } from './editor/SaveFooter';
 export { useDayEditor } from './editor/useDayEditor';
+export { TonightPreview } from './tonight/TonightPreview';
 export { TonightSection } from './tonight/TonightSection';

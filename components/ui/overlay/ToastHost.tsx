@@ -10,11 +10,6 @@ import { useDockInset } from '../useDockInset';
 
 type ToastHostState = { isActivated: boolean; position: 'top-center' | 'bottom-center' };
 
-const ANIMATION = {
-  enter: FadeIn.duration(DURATIONS_MS.quick),
-  exit: FadeOut.duration(DURATIONS_MS.quick),
-};
-
 const useToastHostState = create<ToastHostState>(() => ({
   isActivated: false,
   position: 'bottom-center',
@@ -40,7 +35,10 @@ export function ToastHost() {
     <Toaster
       position={position}
       offset={position === 'bottom-center' ? dockInset : undefined}
-      animation={ANIMATION}
+      animation={{
+        enter: FadeIn.duration(DURATIONS_MS.quick),
+        exit: FadeOut.duration(DURATIONS_MS.quick),
+      }}
       gap={SPACE.sm}
       visibleToasts={2}
       // The iOS overlay is modal to VoiceOver, which could reach nothing else during a toast.

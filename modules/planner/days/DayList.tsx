@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useDeferredValue, useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
 import { useAnimatedRef, useReducedMotion, useScrollOffset } from 'react-native-reanimated';
 
 import { Text } from '@/components/ui/Text';
@@ -16,6 +16,7 @@ import { getRowTop } from '../drag/rowLayout';
 import { useRowLayout } from '../drag/useRowLayout';
 import { CalendarStrip, STRIP_HEIGHT } from './CalendarStrip';
 import { DayRow } from './DayRow';
+import { ListHeader } from './ListHeader';
 import { useSeasonDays } from './useSeasonDays';
 import { useVisibleRows } from './useVisibleRows';
 
@@ -46,9 +47,6 @@ export function DayList({ children }: DayListProps) {
   const { rowLayout, setHeaderHeight, setRowHeight } = useRowLayout(STRIP_HEIGHT);
   const visibleRows = useVisibleRows(rowLayout, scrollOffset, STRIP_HEIGHT);
   const isStripStuck = visibleRows.first >= 0;
-
-  // The first render holds only `children`, which fill most of the screen.
-  const hasRows = useDeferredValue(true, false);
 
   const morningDate = useMorningDate();
   const [chosenDate, setChosenDate] = useState<CalendarDate | null>(null);
@@ -90,7 +88,7 @@ export function DayList({ children }: DayListProps) {
     <DragArea geometry={{ listRef, rowLayout, scrollOffset, topInset: STRIP_HEIGHT }}>
       <FlatList
         ref={listRef}
-        data={hasRows ? [STRIP_ITEM, ...dates] : []}
+        data={[STRIP_ITEM, ...dates]}
         // Heights are recorded by index, so a new start date must mount and measure each row again.
         keyExtractor={(_item, index) => `${seasonStart}/${index}`}
         renderItem={renderItem}
@@ -103,12 +101,9 @@ export function DayList({ children }: DayListProps) {
         maintainVisibleContentPosition={SCROLL_ANCHOR}
         contentContainerStyle={{ paddingBottom: dockInset }}
         ListHeaderComponent={
-          <View
-            onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
-            style={styles.header}
-          >
+          <ListHeader onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
             {children}
-          </View>
+          </ListHeader>
         }
         ListFooterComponent={
           <Text variant="small" tone="muted" isCentered style={styles.hint}>
@@ -121,11 +116,5 @@ export function DayList({ children }: DayListProps) {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    gap: SPACE.lg,
-    paddingHorizontal: GUTTER,
-    paddingTop: SPACE.xs,
-    paddingBottom: SPACE.sm,
-  },
   hint: { paddingHorizontal: GUTTER, paddingTop: SPACE.md },
 });
