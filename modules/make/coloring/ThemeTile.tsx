@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { Deferred } from '@/components/ui/Deferred';
 import { Drawing } from '@/components/ui/Drawing';
 import { Icon } from '@/components/ui/Icon';
 import { SpringPressable } from '@/components/ui/SpringPressable';
@@ -15,7 +16,9 @@ import { THEME_LABELS } from '../labels';
 
 type ThemeTileProps = { theme: ColoringTheme; isSelected: boolean; onPress: () => void };
 
-const DRAWING_HEIGHT = 84;
+function ThemeDrawing({ theme }: Pick<ThemeTileProps, 'theme'>) {
+  return <Drawing svg={drawThemeTile(theme)} width="100%" height="100%" />;
+}
 
 export function ThemeTile({ theme, isSelected, onPress }: ThemeTileProps) {
   const styles = useStyles();
@@ -28,7 +31,11 @@ export function ThemeTile({ theme, isSelected, onPress }: ThemeTileProps) {
       onPress={onPress}
       style={[styles.tile, isSelected && styles.selected]}
     >
-      <Drawing svg={drawThemeTile(theme)} width="100%" height={DRAWING_HEIGHT} />
+      <View style={styles.drawing}>
+        <Deferred>
+          <ThemeDrawing theme={theme} />
+        </Deferred>
+      </View>
       <Text
         variant="label"
         tone={isSelected ? 'pine' : 'default'}
@@ -58,6 +65,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     borderColor: 'transparent',
     backgroundColor: colors.inset,
   },
+  drawing: { height: 84 },
   selected: { borderColor: tones.pine.text, backgroundColor: tones.pine.tint },
   checkmark: {
     position: 'absolute',
