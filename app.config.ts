@@ -1,6 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 
-const VERSION = '1.0.0';
+const VERSION = '1.1.0';
 const RELEASE_APP_ID = 'com.merrynook.app';
 const DEVELOPMENT_API_URL = 'http://127.0.0.1:4000';
 
